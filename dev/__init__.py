@@ -1,0 +1,1 @@
+"""Development tools. A release works with this directory deleted."""

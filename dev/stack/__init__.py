@@ -1,0 +1,1 @@
+"""The local server stack and its stand-ins."""

@@ -1,0 +1,60 @@
+"""The server's settings for development and tests."""
+
+import os
+from dataclasses import dataclass
+from pathlib import Path
+
+from sqlalchemy import make_url
+
+REPOSITORY_DIRECTORY = Path(__file__).parents[2]
+
+DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://postgres@127.0.0.1:5432/humula_dev")
+REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/0")
+
+
+@dataclass(frozen=True, kw_only=True)
+class Ports:
+    api: int = 8000
+    console: int = 8090
+    payments: int = 8091
+    openid: int = 8092
+    valhalla: int = 8093
+    smtp: int = 8025
+
+
+@dataclass(frozen=True, kw_only=True)
+class Stack:
+    """One isolated copy of the server: its database, Redis keys, files and ports."""
+
+    database_url: str = DATABASE_URL
+    redis_namespace: str = "humula_dev"
+    data_directory: Path = REPOSITORY_DIRECTORY / ".data"
+    # The address at which a browser or phone reaches the stack.
+    public_host: str = "127.0.0.1"
+    ports: Ports = Ports()
+
+
+def build_database_url(database_name: str) -> str:
+    """Return `DATABASE_URL` with another database on the same server."""
+    return make_url(DATABASE_URL).set(database=database_name).render_as_string(hide_password=False)
+
+
+def build_environment(stack: Stack) -> dict[str, str]:
+    return {
+        # Storage
+        "DATABASE_URL": stack.database_url,
+        "REDIS_URL": REDIS_URL,
+        "REDIS_NAMESPACE": stack.redis_namespace,
+        # HTTP
+        "PUBLIC_URL": f"http://{stack.public_host}:{stack.ports.api}",
+        "JWT_SECRET_KEY": "development-signing-key-that-protects-nothing",
+        "ADDRESS_RATE_LIMITS_ENABLED": "false",
+        # Mail-to-SMS gateway
+        "MAIL_SERVER": "127.0.0.1",
+        # Payment provider
+        "PAYMENT_GATEWAY_URL": f"http://127.0.0.1:{stack.ports.payments}",
+        # Routing
+        "VALHALLA_URL": f"http://127.0.0.1:{stack.ports.valhalla}",
+        # Photos
+        "PHOTO_DIRECTORY": str(stack.data_directory / "photos"),
+    }

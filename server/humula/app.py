@@ -1,0 +1,60 @@
+"""The application factory."""
+
+from datetime import timedelta
+from importlib import import_module
+from pathlib import Path
+
+from apiflask import APIFlask
+from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from humula.auth.signing import configure_signing
+from humula.core.clock import Clock, read_system_clock
+from humula.core.database import configure_database, db
+from humula.core.error_handlers import register_error_handlers
+from humula.core.jobs import configure_jobs
+from humula.core.openapi import configure_openapi
+from humula.core.rate_limits import configure_rate_limits
+from humula.core.realtime import configure_realtime
+from humula.core.redis_client import configure_redis
+from humula.core.settings import Settings
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
+MAX_BODY_BYTES = 64 * 1024
+
+# Each defines `blueprint`, with routes or commands.
+BLUEPRINT_MODULES = ("humula.customers.routes",)
+
+# Importing each registers its socket handlers, signal receivers or tasks.
+HANDLER_MODULES = (
+    "humula.customers.sockets",
+    "humula.orders.transitions",
+)
+
+PERIODIC_TASK_INTERVALS: dict[str, timedelta] = {}
+
+
+def create_app(settings: Settings, clock: Clock = read_system_clock) -> APIFlask:
+    app = APIFlask(
+        "humula", title="Humula API", version="1.0.0", docs_path=None, static_folder=None
+    )
+    app.extensions.update(settings=settings, clock=clock)
+    app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
+
+    for module_name in HANDLER_MODULES:
+        import_module(module_name)
+    for module_name in BLUEPRINT_MODULES:
+        app.register_blueprint(import_module(module_name).blueprint)
+
+    configure_database(app, settings)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    configure_redis(app, settings)
+    configure_rate_limits(app, settings)
+    configure_signing(app, settings)
+    configure_jobs(app, settings, PERIODIC_TASK_INTERVALS)
+    configure_realtime(app, settings)
+    configure_openapi(app)
+    register_error_handlers(app)
+    # Replacing `wsgi_app` is Flask's documented way to add middleware.
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
+    return app

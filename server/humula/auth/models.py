@@ -1,0 +1,30 @@
+from datetime import datetime
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from humula.core.database import Base, CreationTime, UuidPrimaryKey
+
+
+class AuthUser(Base):
+    """Someone who has signed in. They become a Customer at profile setup."""
+
+    __tablename__ = "auth_users"
+
+    id: Mapped[UuidPrimaryKey]
+    phone: Mapped[str | None] = mapped_column(unique=True)
+    created_at: Mapped[CreationTime]
+
+
+class AuthToken(Base):
+    """The row behind a sign-in JWT. Deleting it revokes the JWT."""
+
+    __tablename__ = "auth_tokens"
+
+    id: Mapped[UuidPrimaryKey]
+    auth_user_id: Mapped[UUID] = mapped_column(
+        ForeignKey(AuthUser.id, ondelete="CASCADE"), index=True
+    )
+    created_at: Mapped[CreationTime]
+    expires_at: Mapped[datetime]

@@ -1,0 +1,1 @@
+"""Settings, errors, clock and connections that every feature uses."""

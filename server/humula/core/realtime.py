@@ -1,0 +1,90 @@
+"""The Socket.IO server, and events to customers and drivers."""
+
+from typing import Any, ClassVar
+from uuid import UUID
+
+from flask import Flask, current_app
+from flask_socketio import SocketIO
+from gevent import monkey
+from pydantic import ValidationError
+
+from humula.core.database import run_after_commit
+from humula.core.error_handlers import STORAGE_ERRORS
+from humula.core.errors import ApiError, InternalError, InvalidInputError, ServiceUnavailableError
+from humula.core.schemas import Schema
+from humula.core.settings import Settings
+
+CUSTOMER_NAMESPACE = "/"
+DRIVER_NAMESPACE = "/driver"
+MAX_EVENT_BYTES = 32 * 1024
+
+socketio = SocketIO()
+
+
+class SocketSchema(Schema):
+    """A payload on the socket. Each subclass becomes a component of the OpenAPI file."""
+
+
+class ServerEvent(SocketSchema):
+    """A payload that the server emits under `event_name`."""
+
+    event_name: ClassVar[str]
+
+
+def configure_realtime(app: Flask, settings: Settings) -> None:
+    socketio.init_app(
+        app,
+        # gunicorn's gevent worker patches the standard library; Celery and commands do not.
+        async_mode="gevent" if monkey.is_module_patched("socket") else "threading",
+        message_queue=settings.redis_url.get_secret_value(),
+        channel=f"{settings.redis_namespace}:socket",
+        # Without long polling, the load balancer needs no sticky sessions.
+        transports=["websocket"],
+        # Keeps the events of one socket in order.
+        async_handlers=False,
+        # A socket authenticates with a token, never a cookie, so its origin grants nothing.
+        cors_allowed_origins="*",
+        max_http_buffer_size=MAX_EVENT_BYTES,
+    )
+
+
+def build_room_name(recipient_id: UUID) -> str:
+    """Name the room of all sockets of one customer, driver or token."""
+    return str(recipient_id)
+
+
+def emit_to_customer(customer_id: UUID, event: ServerEvent) -> None:
+    """Send `event` to the customer's sockets when the transaction commits."""
+    run_after_commit(lambda: emit_event(event, CUSTOMER_NAMESPACE, customer_id))
+
+
+def emit_to_driver(driver_id: UUID, event: ServerEvent) -> None:
+    """Send `event` to the driver's sockets when the transaction commits."""
+    run_after_commit(lambda: emit_event(event, DRIVER_NAMESPACE, driver_id))
+
+
+def emit_event(event: ServerEvent, namespace: str, recipient_id: UUID) -> None:
+    """Send `event` now. Only for data that no transaction is about to commit."""
+    socketio.emit(
+        event.event_name,
+        event.model_dump(mode="json"),
+        namespace=namespace,
+        to=build_room_name(recipient_id),
+    )
+
+
+def convert_to_api_error(error: BaseException) -> ApiError:
+    if isinstance(error, ApiError):
+        return error
+    if isinstance(error, ValidationError):
+        return InvalidInputError()
+    if isinstance(error, STORAGE_ERRORS):
+        return ServiceUnavailableError()
+    current_app.logger.error("A socket handler failed", exc_info=error)
+    return InternalError()
+
+
+@socketio.on_error_default
+def _acknowledge_error(error: BaseException) -> dict[str, Any]:
+    """Answer a failed event with `{error}` in the format of HTTP errors."""
+    return {"error": convert_to_api_error(error).build_response().model_dump(mode="json")}

@@ -1,0 +1,49 @@
+"""Settings, read from the environment variables of the same names in upper case."""
+
+from pathlib import Path
+from typing import Annotated, cast
+
+from flask import current_app
+from pydantic import Field, SecretStr, ValidationError
+from pydantic_settings import BaseSettings
+
+SigningKey = Annotated[SecretStr, Field(min_length=32)]
+
+
+class Settings(BaseSettings):
+    # Storage
+    database_url: SecretStr
+    database_pool_size: int = 10
+    redis_url: SecretStr
+    redis_namespace: str = "humula"
+
+    # HTTP
+    public_url: str
+    jwt_secret_key: SigningKey
+    trusted_proxy_count: int = 0
+    address_rate_limits_enabled: bool = True
+
+    # Mail-to-SMS gateway
+    mail_server: str
+
+    # Payment provider
+    payment_gateway_url: str
+
+    # Routing
+    valhalla_url: str
+
+    # Photos
+    photo_directory: Path
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with a message that names each bad variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()}: {item['msg']}" for item in error.errors()]
+        raise SystemExit("Invalid settings:\n  " + "\n  ".join(problems)) from None
+
+
+def get_settings() -> Settings:
+    return cast(Settings, current_app.extensions["settings"])

@@ -1,0 +1,1 @@
+"""Drivers, their tokens and their availability."""

@@ -1,0 +1,21 @@
+from sqlalchemy import ForeignKey, false
+from sqlalchemy.orm import Mapped, mapped_column
+
+from humula.core.database import Base, UuidPrimaryKey
+from humula.vehicles.models import VehicleCode, VehicleType
+
+
+class Driver(Base):
+    """Operations create and verify drivers in the database."""
+
+    __tablename__ = "drivers"
+
+    id: Mapped[UuidPrimaryKey]
+    full_name: Mapped[str]
+    photo_url: Mapped[str | None]
+    verified: Mapped[bool] = mapped_column(server_default=false())
+    available: Mapped[bool] = mapped_column(server_default=false())
+    vehicle_code: Mapped[VehicleCode] = mapped_column(ForeignKey(VehicleType.code))
+    plate: Mapped[str]
+    vehicle_model: Mapped[str]
+    rating_avg: Mapped[float | None]

@@ -1,0 +1,337 @@
+"""Create tables"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+
+def upgrade() -> None:
+    op.create_table(
+        "auth_users",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_users")),
+        sa.UniqueConstraint("phone", name=op.f("uq_auth_users_phone")),
+    )
+    op.create_table(
+        "vehicle_types",
+        sa.Column(
+            "code",
+            sa.Enum(
+                "pickup",
+                "van",
+                "box",
+                name="vehiclecode",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name_ar", sa.Text(), nullable=False),
+        sa.Column("name_en", sa.Text(), nullable=False),
+        sa.Column("capacity_text_ar", sa.Text(), nullable=False),
+        sa.Column("capacity_text_en", sa.Text(), nullable=False),
+        sa.Column("base_fare_halalas", sa.Integer(), nullable=False),
+        sa.Column("per_km_halalas", sa.Integer(), nullable=False),
+        sa.Column("min_fare_halalas", sa.Integer(), nullable=False),
+        sa.Column("loader_fee_halalas", sa.Integer(), nullable=False),
+        sa.Column("cargo_volume_liters", sa.Integer(), nullable=False),
+        sa.Column("cargo_length_cm", sa.Integer(), nullable=False),
+        sa.Column("active", sa.Boolean(), server_default=sa.text("true"), nullable=False),
+        sa.CheckConstraint(
+            "base_fare_halalas >= 0 AND per_km_halalas >= 0 AND min_fare_halalas > 0 AND loader_fee_halalas >= 0",
+            name=op.f("ck_vehicle_types_tariff"),
+        ),
+        sa.PrimaryKeyConstraint("code", name=op.f("pk_vehicle_types")),
+    )
+    op.create_table(
+        "auth_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_user_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_user_id"],
+            ["auth_users.id"],
+            name=op.f("fk_auth_tokens_auth_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_tokens")),
+    )
+    with op.batch_alter_table("auth_tokens", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_auth_tokens_auth_user_id"), ["auth_user_id"], unique=False
+        )
+
+    op.create_table(
+        "customers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("auth_user_id", sa.Uuid(), nullable=True),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum(
+                "ar", "en", name="language", native_enum=False, create_constraint=True, length=32
+            ),
+            nullable=False,
+        ),
+        sa.Column("push_enabled", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["auth_user_id"],
+            ["auth_users.id"],
+            name=op.f("fk_customers_auth_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customers")),
+        sa.UniqueConstraint("auth_user_id", name=op.f("uq_customers_auth_user_id")),
+    )
+    op.create_table(
+        "drivers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("photo_url", sa.Text(), nullable=True),
+        sa.Column("verified", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column("available", sa.Boolean(), server_default=sa.text("false"), nullable=False),
+        sa.Column(
+            "vehicle_code",
+            sa.Enum(
+                "pickup",
+                "van",
+                "box",
+                name="vehiclecode",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("plate", sa.Text(), nullable=False),
+        sa.Column("vehicle_model", sa.Text(), nullable=False),
+        sa.Column("rating_avg", sa.Double(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["vehicle_code"], ["vehicle_types.code"], name=op.f("fk_drivers_vehicle_code")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_drivers")),
+    )
+    op.create_table(
+        "orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "vehicle_code",
+            sa.Enum(
+                "pickup",
+                "van",
+                "box",
+                name="vehiclecode",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "abandoned",
+                "searching",
+                "assigned",
+                "arrived_pickup",
+                "loading",
+                "in_transit",
+                "delivered",
+                "completed",
+                "cancelled",
+                "expired",
+                name="orderstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("pickup_lat", sa.Double(), nullable=False),
+        sa.Column("pickup_lng", sa.Double(), nullable=False),
+        sa.Column("pickup_label", sa.Text(), nullable=False),
+        sa.Column("pickup_note", sa.Text(), nullable=True),
+        sa.Column("dropoff_lat", sa.Double(), nullable=False),
+        sa.Column("dropoff_lng", sa.Double(), nullable=False),
+        sa.Column("dropoff_label", sa.Text(), nullable=False),
+        sa.Column("dropoff_note", sa.Text(), nullable=True),
+        sa.Column("distance_meters", sa.Integer(), nullable=False),
+        sa.Column("duration_seconds", sa.Integer(), nullable=False),
+        sa.Column("distance_estimated", sa.Boolean(), nullable=False),
+        sa.Column("polyline", sa.Text(), nullable=False),
+        sa.Column("item_description", sa.Text(), nullable=True),
+        sa.Column("item_counts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("loader_count", sa.Integer(), nullable=False),
+        sa.Column("delivery_code", sa.Text(), nullable=True),
+        sa.Column("delivery_code_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("billed_km", sa.Integer(), nullable=False),
+        sa.Column("base_fare_halalas", sa.Integer(), nullable=False),
+        sa.Column("distance_fare_halalas", sa.Integer(), nullable=False),
+        sa.Column("minimum_fare_supplement_halalas", sa.Integer(), nullable=False),
+        sa.Column("loader_fee_halalas", sa.Integer(), nullable=False),
+        sa.Column("quoted_halalas", sa.Integer(), nullable=False),
+        sa.Column("vat_halalas", sa.Integer(), nullable=False),
+        sa.Column("total_halalas", sa.Integer(), nullable=False),
+        sa.Column(
+            "payment_method",
+            sa.Enum(
+                "wallet",
+                "card",
+                "applepay",
+                name="paymentmethod",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "payment_status",
+            sa.Enum(
+                "pending",
+                "held",
+                "captured",
+                "refunded",
+                "failed",
+                name="orderpaymentstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("cancel_reason", sa.Text(), nullable=True),
+        sa.Column("cancel_fee_halalas", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("search_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("assigned_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "(status NOT IN ('assigned', 'arrived_pickup', 'loading', 'in_transit')) OR driver_id IS NOT NULL",
+            name=op.f("ck_orders_driver_assigned"),
+        ),
+        sa.CheckConstraint(
+            "cancel_fee_halalas BETWEEN 0 AND total_halalas", name=op.f("ck_orders_cancel_fee")
+        ),
+        sa.CheckConstraint(
+            "quoted_halalas = base_fare_halalas + distance_fare_halalas + minimum_fare_supplement_halalas + loader_fee_halalas AND total_halalas = quoted_halalas + vat_halalas",
+            name=op.f("ck_orders_price_sum"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_orders_customer_id")
+        ),
+        sa.ForeignKeyConstraint(["driver_id"], ["drivers.id"], name=op.f("fk_orders_driver_id")),
+        sa.ForeignKeyConstraint(
+            ["vehicle_code"], ["vehicle_types.code"], name=op.f("fk_orders_vehicle_code")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+    )
+    with op.batch_alter_table("orders", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_orders_customer_id_created_at_id"),
+            ["customer_id", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(batch_op.f("ix_orders_driver_id"), ["driver_id"], unique=False)
+        batch_op.create_index(
+            "uq_orders_active_customer",
+            ["customer_id"],
+            unique=True,
+            postgresql_where=sa.text(
+                "status IN ('searching', 'assigned', 'arrived_pickup', 'loading', 'in_transit', 'delivered')"
+            ),
+        )
+        batch_op.create_index(
+            "uq_orders_active_driver",
+            ["driver_id"],
+            unique=True,
+            postgresql_where=sa.text(
+                "status IN ('assigned', 'arrived_pickup', 'loading', 'in_transit')"
+            ),
+        )
+
+    op.create_table(
+        "order_status_changes",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "abandoned",
+                "searching",
+                "assigned",
+                "arrived_pickup",
+                "loading",
+                "in_transit",
+                "delivered",
+                "completed",
+                "cancelled",
+                "expired",
+                name="orderstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("driver_id", sa.Uuid(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["drivers.id"], name=op.f("fk_order_status_changes_driver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_order_status_changes_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_order_status_changes")),
+    )
+    with op.batch_alter_table("order_status_changes", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_order_status_changes_order_id"), ["order_id"], unique=False
+        )
+
+
+def downgrade() -> None:
+    with op.batch_alter_table("order_status_changes", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_order_status_changes_order_id"))
+
+    op.drop_table("order_status_changes")
+    with op.batch_alter_table("orders", schema=None) as batch_op:
+        batch_op.drop_index(
+            "uq_orders_active_driver",
+            postgresql_where=sa.text(
+                "status IN ('assigned', 'arrived_pickup', 'loading', 'in_transit')"
+            ),
+        )
+        batch_op.drop_index(
+            "uq_orders_active_customer",
+            postgresql_where=sa.text(
+                "status IN ('searching', 'assigned', 'arrived_pickup', 'loading', 'in_transit', 'delivered')"
+            ),
+        )
+        batch_op.drop_index(batch_op.f("ix_orders_driver_id"))
+        batch_op.drop_index(batch_op.f("ix_orders_customer_id_created_at_id"))
+
+    op.drop_table("orders")
+    op.drop_table("drivers")
+    op.drop_table("customers")
+    with op.batch_alter_table("auth_tokens", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_auth_tokens_auth_user_id"))
+
+    op.drop_table("auth_tokens")
+    op.drop_table("vehicle_types")
+    op.drop_table("auth_users")

@@ -1,0 +1,35 @@
+from collections import defaultdict
+from queue import Queue
+
+import socketio
+
+EVENT_TIMEOUT_SECONDS = 10
+
+
+class SocketClient:
+    """A Socket.IO client that records the events it receives."""
+
+    def __init__(self, url, token, namespace):
+        self.namespace = namespace
+        self.events = defaultdict(Queue)
+        self.client = socketio.Client(reconnection=False)
+        self.client.on("*", lambda name, payload: self.events[name].put(payload), namespace)
+        self.client.connect(
+            url,
+            auth={"token": token},
+            headers={"Accept-Language": "en"},
+            namespaces=[namespace],
+            transports=["websocket"],
+            wait_timeout=EVENT_TIMEOUT_SECONDS,
+        )
+
+    def send_event(self, name, payload):
+        """Emit an event and return its acknowledgement."""
+        return self.client.call(name, payload, self.namespace, timeout=EVENT_TIMEOUT_SECONDS)
+
+    def receive_event(self, name):
+        return self.events[name].get(timeout=EVENT_TIMEOUT_SECONDS)
+
+    def disconnect(self):
+        # Without `abort`, the client waits for its reader thread.
+        self.client.eio.disconnect(abort=True)

@@ -1,0 +1,1 @@
+"""Tests of the app, and the fake payment service."""
