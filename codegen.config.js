@@ -1,0 +1,11 @@
+/** @type {import('@rtk-query/codegen-openapi').ConfigFile} */
+module.exports = {
+  schemaFile: 'server/openapi.json',
+  apiFile: './src/store/api/baseApi.ts',
+  apiImport: 'baseApi',
+  outputFile: './src/store/api/generated.ts',
+  exportName: 'generatedApi',
+  useUnknown: true,
+  // The driver app, the payment provider and browsers call the excluded paths.
+  filterEndpoints: (_name, { path }) => !/^\/(driver|webhooks|share|health)\b/.test(path),
+};
