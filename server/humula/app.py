@@ -35,9 +35,7 @@ PERIODIC_TASK_INTERVALS: dict[str, timedelta] = {}
 
 
 def create_app(settings: Settings, clock: Clock = read_system_clock) -> APIFlask:
-    app = APIFlask(
-        "humula", title="Humula API", version="1.0.0", docs_path=None, static_folder=None
-    )
+    app = APIFlask("humula", title="Humula API", version="1.0.0", docs_path=None)
     app.extensions.update(settings=settings, clock=clock)
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
 

@@ -23,7 +23,8 @@ def configure_signing(app: Flask, settings: Settings) -> None:
 
 
 def sign_token(token_id: UUID, role: Role) -> str:
-    return create_access_token(str(token_id), expires_delta=False, additional_claims={"role": role})
+    claims = {"role": role}
+    return str(create_access_token(str(token_id), expires_delta=False, additional_claims=claims))
 
 
 def read_token_id(token: str, expected_role: Role) -> UUID:

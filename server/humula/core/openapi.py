@@ -11,6 +11,7 @@ from pydantic.json_schema import models_json_schema
 
 from humula.core.errors import ErrorResponse
 from humula.core.realtime import ServerEvent, SocketSchema
+from humula.core.schemas import Schema
 
 JsonObject = dict[str, Any]
 
@@ -71,8 +72,9 @@ def _describe_socket() -> JsonObject:
 def _build_unreferenced_schemas() -> JsonObject:
     """Build the error and socket schemas, which no route declares."""
     payloads = _list_socket_schemas()
+    models: list[type[Schema]] = [ErrorResponse, *payloads]
     _, definitions = models_json_schema(
-        [(model, "validation") for model in (ErrorResponse, *payloads)],
+        [(model, "validation") for model in models],
         ref_template=SCHEMA_REFERENCE,
     )
     events = {

@@ -32,7 +32,7 @@ class ServerEvent(SocketSchema):
 
 
 def configure_realtime(app: Flask, settings: Settings) -> None:
-    socketio.init_app(
+    socketio.init_app(  # type: ignore[call-arg]  # The stubs omit `transports`.
         app,
         # gunicorn's gevent worker patches the standard library; Celery and commands do not.
         async_mode="gevent" if monkey.is_module_patched("socket") else "threading",

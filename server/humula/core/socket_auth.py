@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 
-from flask_socketio import ConnectionRefusedError as SocketRefusedError
+from socketio.exceptions import ConnectionRefusedError as SocketRefusedError
 
 from humula.core.errors import InvalidTokenError
 from humula.core.realtime import convert_to_api_error
