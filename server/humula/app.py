@@ -23,7 +23,10 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_BODY_BYTES = 64 * 1024
 
 # Each defines `blueprint`, with routes or commands.
-BLUEPRINT_MODULES = ("humula.customers.routes",)
+BLUEPRINT_MODULES = (
+    "humula.customers.routes",
+    "humula.orders.routes",
+)
 
 # Importing each registers its socket handlers, signal receivers or tasks.
 HANDLER_MODULES = (

@@ -2,8 +2,16 @@ from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, CheckConstraint, ForeignKey, Index, Text, column
-from sqlalchemy.dialects.postgresql import JSONB
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Index,
+    Text,
+    Uuid,
+    column,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from humula.core.database import Base, CreationTime, UuidPrimaryKey
@@ -81,6 +89,7 @@ class Order(Base):
 
     item_description: Mapped[str | None]
     item_counts: Mapped[dict[str, int]] = mapped_column(JSONB, default=dict)
+    photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     loader_count: Mapped[int] = mapped_column(default=0)
     delivery_code: Mapped[str | None]
     delivery_code_attempt_count: Mapped[int] = mapped_column(default=0)
@@ -95,6 +104,8 @@ class Order(Base):
     total_halalas: Mapped[int]
     payment_method: Mapped[PaymentMethod]
     payment_status: Mapped[OrderPaymentStatus] = mapped_column(default=OrderPaymentStatus.PENDING)
+    card_brand: Mapped[str | None]
+    card_last4: Mapped[str | None]
     cancel_reason: Mapped[str | None]
     cancel_fee_halalas: Mapped[int] = mapped_column(default=0)
 
@@ -106,6 +117,13 @@ class Order(Base):
 
     driver: Mapped[Driver | None] = relationship()
     timeline: Mapped[list["OrderStatusChange"]] = relationship(order_by="OrderStatusChange.id")
+
+    @property
+    def refunded_halalas(self) -> int:
+        """The amount released or refunded: all but the fee of an order that was not delivered."""
+        if self.status in (OrderStatus.CANCELLED, OrderStatus.EXPIRED):
+            return self.total_halalas - self.cancel_fee_halalas
+        return 0
 
     @property
     def pickup(self) -> Place:

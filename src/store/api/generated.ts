@@ -11,6 +11,21 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.profileRequest,
       }),
     }),
+    listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+      query: (queryArg) => ({
+        url: `/orders`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getActiveOrder: build.query<GetActiveOrderApiResponse, GetActiveOrderApiArg>({
+      query: () => ({ url: `/orders/active` }),
+    }),
+    getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+      query: (queryArg) => ({ url: `/orders/${queryArg.orderId}` }),
+    }),
     openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
       query: () => ({ url: `/socket.io/` }),
     }),
@@ -23,6 +38,17 @@ export type GetProfileApiArg = void;
 export type SaveProfileApiResponse = /** status 200 Successful response */ Profile;
 export type SaveProfileApiArg = {
   profileRequest: ProfileRequest;
+};
+export type ListOrdersApiResponse = /** status 200 Successful response */ OrderPage;
+export type ListOrdersApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
+export type GetActiveOrderApiResponse = /** status 200 Successful response */ ActiveOrder;
+export type GetActiveOrderApiArg = void;
+export type GetOrderApiResponse = /** status 200 Successful response */ OrderDetail;
+export type GetOrderApiArg = {
+  orderId: string;
 };
 export type OpenSocketApiResponse = unknown;
 export type OpenSocketApiArg = void;
@@ -46,6 +72,13 @@ export type ProfileRequest = {
   language: Language;
   pushEnabled?: boolean | null;
 };
+export type Place = {
+  label: string;
+  lat: number;
+  lng: number;
+  note?: string | null;
+};
+export type OrderPaymentStatus = 'pending' | 'held' | 'captured' | 'refunded' | 'failed';
 export type OrderStatus =
   | 'pending_payment'
   | 'abandoned'
@@ -58,6 +91,101 @@ export type OrderStatus =
   | 'completed'
   | 'cancelled'
   | 'expired';
+export type VehicleCode = 'pickup' | 'van' | 'box';
+export type OrderSummary = {
+  cancelFeeHalalas: number;
+  completedAt: string | null;
+  createdAt: string;
+  dropoff: Place;
+  id: string;
+  itemCounts: {
+    [key: string]: number;
+  };
+  itemDescription: string | null;
+  loaderCount: number;
+  paymentStatus: OrderPaymentStatus;
+  pickup: Place;
+  status: OrderStatus;
+  totalHalalas: number;
+  vehicleCode: VehicleCode;
+  version: number;
+};
+export type OrderPage = {
+  items: OrderSummary[];
+  nextCursor: string | null;
+};
+export type CancellationTerms = {
+  feeHalalas: number;
+  freeUntil: string | null;
+  lateFeeHalalas: number;
+};
+export type OrderDriver = {
+  fullName: string;
+  id: string;
+  photoUrl: string | null;
+  plate: string;
+  ratingAvg: number | null;
+  vehicleModel: string;
+  verified: boolean;
+};
+export type PaymentMethod = 'wallet' | 'card' | 'applepay';
+export type Price = {
+  baseFareHalalas: number;
+  billedKm: number;
+  distanceFareHalalas: number;
+  loaderFeeHalalas: number;
+  minimumFareSupplementHalalas: number;
+  quotedHalalas: number;
+  totalHalalas: number;
+  vatHalalas: number;
+};
+export type OrderRoute = {
+  distanceMeters: number;
+  durationSeconds: number;
+  estimated: boolean;
+  polyline: string;
+};
+export type TimelineEntry = {
+  createdAt: string;
+  status: OrderStatus;
+};
+export type OrderDetail = {
+  assignedAt: string | null;
+  cancelFeeHalalas: number;
+  cancelReason: string | null;
+  cancellation: CancellationTerms | null;
+  cardBrand: string | null;
+  cardLast4: string | null;
+  completedAt: string | null;
+  createdAt: string;
+  deliveryCode: string | null;
+  driver: OrderDriver | null;
+  dropoff: Place;
+  endedAt: string | null;
+  id: string;
+  itemCounts: {
+    [key: string]: number;
+  };
+  itemDescription: string | null;
+  loaderCount: number;
+  paymentMethod: PaymentMethod;
+  paymentStatus: OrderPaymentStatus;
+  photoIds: string[];
+  pickup: Place;
+  price: Price;
+  refundedHalalas: number;
+  route: OrderRoute;
+  searchExpiresAt: string | null;
+  serverTime: string;
+  status: OrderStatus;
+  timeline: TimelineEntry[];
+  totalHalalas: number;
+  vehicleCode: VehicleCode;
+  version: number;
+};
+export type ActiveOrder = {
+  order: OrderDetail | null;
+};
 export type OrderStatusEvent = {
   orderId: string;
   previousStatus: OrderStatus;
