@@ -1,0 +1,1 @@
+"""The service area, place search, reverse geocoding and customers' saved places."""
