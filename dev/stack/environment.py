@@ -7,6 +7,7 @@ from pathlib import Path
 from sqlalchemy import make_url
 
 REPOSITORY_DIRECTORY = Path(__file__).parents[2]
+LOOPBACK_HOST = "127.0.0.1"
 
 DATABASE_URL = os.environ.get("DATABASE_URL", "postgresql://postgres@127.0.0.1:5432/humula_dev")
 REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/0")
@@ -15,6 +16,7 @@ REDIS_URL = os.environ.get("REDIS_URL", "redis://127.0.0.1:6379/0")
 @dataclass(frozen=True, kw_only=True)
 class Ports:
     api: int = 8000
+    expo: int = 8081
     console: int = 8090
     payments: int = 8091
     openid: int = 8092
@@ -30,8 +32,13 @@ class Stack:
     redis_namespace: str = "humula_dev"
     data_directory: Path = REPOSITORY_DIRECTORY / ".data"
     # The address at which a browser or phone reaches the stack.
-    public_host: str = "127.0.0.1"
+    public_host: str = LOOPBACK_HOST
     ports: Ports = Ports()
+
+    @property
+    def bind_host(self) -> str:
+        """The listening address of the servers that a phone calls."""
+        return LOOPBACK_HOST if self.public_host == LOOPBACK_HOST else "0.0.0.0"
 
 
 def build_database_url(database_name: str) -> str:

@@ -24,6 +24,7 @@ MAX_BODY_BYTES = 64 * 1024
 
 # Each defines `blueprint`, with routes or commands.
 BLUEPRINT_MODULES = (
+    "humula.health.routes",
     "humula.customers.routes",
     "humula.orders.routes",
 )

@@ -1,0 +1,1 @@
+"""The dev console: a page and a JSON API that control the running stack."""

@@ -1,0 +1,42 @@
+"""Serves the console from a thread of the launcher."""
+
+import logging
+from collections.abc import Iterator
+from contextlib import contextmanager
+from threading import Thread
+
+from apiflask import APIFlask
+from flask import Flask
+from flask_cors import CORS
+from werkzeug.serving import make_server
+
+from dev.stack.clock import SharedClock
+from dev.stack.console import controls
+from dev.stack.console.context import ConsoleContext
+from dev.stack.environment import Stack
+from dev.stack.supervisor import Supervisor
+
+BLUEPRINTS = (
+    controls.blueprint,
+    # Mail-to-SMS gateway
+    # Map
+)
+
+
+@contextmanager
+def serve_console(server_app: Flask, stack: Stack, supervisor: Supervisor) -> Iterator[None]:
+    console = APIFlask(__name__, enable_openapi=False)
+    clock = SharedClock(stack.redis_namespace)
+    console.extensions["console"] = ConsoleContext(server_app, stack, supervisor, clock)
+    for blueprint in BLUEPRINTS:
+        console.register_blueprint(blueprint)
+    # The browser preview reads the streets of its map from the console.
+    CORS(console, resources=["/map/.*"])
+
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
+    server = make_server(stack.bind_host, stack.ports.console, console, threaded=True)
+    Thread(target=server.serve_forever, daemon=True).start()
+    try:
+        yield
+    finally:
+        server.shutdown()

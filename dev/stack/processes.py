@@ -1,0 +1,64 @@
+"""The processes of a stack. Each runs in the repository root with `build_environment`."""
+
+import sys
+from dataclasses import dataclass
+
+from dev.stack.environment import LOOPBACK_HOST, Stack
+
+API_PROCESS_NAME = "api"
+
+
+@dataclass(frozen=True)
+class ProcessSpec:
+    name: str
+    command: list[str]
+    # The process is ready once this port accepts connections.
+    port: int | None = None
+    # Whether it reads the terminal's keyboard.
+    interactive: bool = False
+
+
+def list_server_processes(stack: Stack) -> list[ProcessSpec]:
+    return [
+        # Mail-to-SMS gateway
+        # Sign-in providers
+        # Payment provider
+        # Routing
+        # The server
+        _define_api(stack),
+        _define_celery("worker", "--pool=threads", "--concurrency=4", "--without-mingle"),
+        _define_celery("beat", f"--schedule={stack.data_directory / 'celerybeat-schedule'}"),
+        # Drivers
+    ]
+
+
+def define_expo(stack: Stack) -> ProcessSpec:
+    network = "localhost" if stack.bind_host == LOOPBACK_HOST else "lan"
+    command = ["node_modules/.bin/expo", "start", "dev", "--dev-client", f"--host={network}"]
+    return ProcessSpec("expo", [*command, f"--port={stack.ports.expo}"], interactive=True)
+
+
+def _define_stand_in(name: str, module: str, host: str, port: int, *options: str) -> ProcessSpec:
+    """Pass `stack.bind_host` as `host` if a phone calls the stand-in, else `LOOPBACK_HOST`."""
+    command = _build_python_command(module, "--host", host, "--port", str(port), *options)
+    return ProcessSpec(name, command, port)
+
+
+def _define_api(stack: Stack) -> ProcessSpec:
+    command = _build_python_command(
+        "gunicorn",
+        "--config=server/gunicorn.conf.py",
+        f"--bind={stack.bind_host}:{stack.ports.api}",
+        "--log-level=warning",
+        "dev.stack.entry:app",
+    )
+    return ProcessSpec(API_PROCESS_NAME, command, stack.ports.api)
+
+
+def _define_celery(role: str, *options: str) -> ProcessSpec:
+    command = _build_python_command("celery", "--quiet", "--app=dev.stack.entry:celery", role)
+    return ProcessSpec(role, [*command, *options])
+
+
+def _build_python_command(module: str, *arguments: str) -> list[str]:
+    return [sys.executable, "-m", module, *arguments]

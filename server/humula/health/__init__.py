@@ -1,0 +1,1 @@
+"""Probes for the load balancer and the process manager."""
