@@ -26,12 +26,14 @@ MAX_BODY_BYTES = 64 * 1024
 BLUEPRINT_MODULES = (
     "humula.health.routes",
     "humula.customers.routes",
+    "humula.drivers.commands",
     "humula.orders.routes",
 )
 
 # Importing each registers its socket handlers, signal receivers or tasks.
 HANDLER_MODULES = (
     "humula.customers.sockets",
+    "humula.drivers.sockets",
     "humula.orders.transitions",
 )
 

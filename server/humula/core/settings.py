@@ -32,6 +32,10 @@ class Settings(BaseSettings):
     # Routing
     valhalla_url: str
 
+    # Drivers
+    offer_radius_meters: int = 25_000
+    position_retention_days: int = 30
+
     # Photos
     photo_directory: Path
 

@@ -1,7 +1,9 @@
+from uuid import UUID
+
 from sqlalchemy import ForeignKey, false
 from sqlalchemy.orm import Mapped, mapped_column
 
-from humula.core.database import Base, UuidPrimaryKey
+from humula.core.database import Base, CreationTime, UuidPrimaryKey
 from humula.vehicles.models import VehicleCode, VehicleType
 
 
@@ -19,3 +21,13 @@ class Driver(Base):
     plate: Mapped[str]
     vehicle_model: Mapped[str]
     rating_avg: Mapped[float | None]
+
+
+class DriverToken(Base):
+    """The row behind a driver's JWT. Deleting it revokes the JWT."""
+
+    __tablename__ = "driver_tokens"
+
+    id: Mapped[UuidPrimaryKey]
+    driver_id: Mapped[UUID] = mapped_column(ForeignKey(Driver.id, ondelete="CASCADE"), index=True)
+    created_at: Mapped[CreationTime]

@@ -121,6 +121,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_drivers")),
     )
     op.create_table(
+        "driver_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["driver_id"],
+            ["drivers.id"],
+            name=op.f("fk_driver_tokens_driver_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_driver_tokens")),
+    )
+    with op.batch_alter_table("driver_tokens", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_driver_tokens_driver_id"), ["driver_id"], unique=False)
+
+    op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("customer_id", sa.Uuid(), nullable=False),
@@ -330,6 +346,10 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_orders_customer_id_created_at_id"))
 
     op.drop_table("orders")
+    with op.batch_alter_table("driver_tokens", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_driver_tokens_driver_id"))
+
+    op.drop_table("driver_tokens")
     op.drop_table("drivers")
     op.drop_table("customers")
     with op.batch_alter_table("auth_tokens", schema=None) as batch_op:

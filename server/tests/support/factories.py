@@ -4,10 +4,13 @@ from itertools import count
 
 from humula.auth.models import AuthUser
 from humula.auth.tokens import issue_token
+from humula.core.clock import get_current_time
 from humula.core.database import db
 from humula.core.language import Language
 from humula.customers.models import Customer
 from humula.drivers.models import Driver
+from humula.drivers.positions import Position, save_positions
+from humula.drivers.tokens import issue_driver_token
 from humula.orders.models import Order, OrderPaymentStatus, PaymentMethod
 from humula.orders.status import OrderStatus
 from humula.vehicles.models import VehicleCode
@@ -50,6 +53,18 @@ def create_driver(**overrides):
         "vehicle_model": "Toyota Hiace",
     }
     return save_row(Driver(**values | overrides))
+
+
+def create_driver_token(driver):
+    return issue_driver_token(driver.id)
+
+
+def save_driver_position(driver, lat, lng):
+    """Store a position received now, as the relay does for an idle driver."""
+    now = get_current_time()
+    position = Position(lat=lat, lng=lng, heading=0, recorded_at=now, device_time=now)
+    save_positions({driver.id: position}, {driver.id: driver.vehicle_code})
+    return driver
 
 
 def create_order(customer, **overrides):
