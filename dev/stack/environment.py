@@ -58,6 +58,10 @@ def build_environment(stack: Stack) -> dict[str, str]:
         "ADDRESS_RATE_LIMITS_ENABLED": "false",
         # Mail-to-SMS gateway
         "MAIL_SERVER": "127.0.0.1",
+        "MAIL_PORT": str(stack.ports.smtp),
+        "MAIL_SECURITY": "none",
+        "MAIL_SENDER": "codes@humula.test",
+        "SMS_ADDRESS_TEMPLATE": "{digits}@sms.test",
         # Payment provider
         "PAYMENT_GATEWAY_URL": f"http://127.0.0.1:{stack.ports.payments}",
         # Routing

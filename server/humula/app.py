@@ -9,6 +9,7 @@ from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from humula.auth.signing import configure_signing
+from humula.auth.sms import configure_sms
 from humula.core.clock import Clock, read_system_clock
 from humula.core.database import configure_database, db
 from humula.core.error_handlers import register_error_handlers
@@ -25,6 +26,7 @@ MAX_BODY_BYTES = 64 * 1024
 # Each defines `blueprint`, with routes or commands.
 BLUEPRINT_MODULES = (
     "humula.health.routes",
+    "humula.auth.routes",
     "humula.customers.routes",
     "humula.drivers.commands",
     "humula.orders.routes",
@@ -55,6 +57,7 @@ def create_app(settings: Settings, clock: Clock = read_system_clock) -> APIFlask
     configure_redis(app, settings)
     configure_rate_limits(app, settings)
     configure_signing(app, settings)
+    configure_sms(app, settings)
     configure_jobs(app, settings, PERIODIC_TASK_INTERVALS)
     configure_realtime(app, settings)
     configure_openapi(app)

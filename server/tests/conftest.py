@@ -18,7 +18,9 @@ from tests.support.factories import create_customer
 from tests.support.sockets import SocketClient
 from tests.support.storage import reset_storage, save_vehicle_types
 
-pytest_plugins = []
+pytest_plugins = [
+    "tests.support.sms",
+]
 
 
 @pytest.fixture(scope="session")

@@ -28,3 +28,16 @@ class AuthToken(Base):
     )
     created_at: Mapped[CreationTime]
     expires_at: Mapped[datetime]
+
+
+class PhoneCode(Base):
+    """A code sent by SMS. Only the latest of a phone is valid; the others count toward limits."""
+
+    __tablename__ = "phone_codes"
+
+    id: Mapped[UuidPrimaryKey]
+    phone: Mapped[str] = mapped_column(index=True)
+    # Empty until the gateway accepts the message, so that an unsent code cannot be guessed.
+    code_hash: Mapped[str] = mapped_column(default="")
+    wrong_attempt_count: Mapped[int] = mapped_column(default=0)
+    created_at: Mapped[CreationTime]

@@ -1,14 +1,16 @@
 """Sign-in tokens: valid for 90 days and renewed in use."""
 
 from datetime import timedelta
+from functools import partial
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import delete, update
 
 from humula.auth.models import AuthToken
 from humula.auth.signing import Role, sign_token
+from humula.auth.token_sockets import close_sockets
 from humula.core.clock import get_current_time
-from humula.core.database import db
+from humula.core.database import db, run_after_commit
 from humula.core.errors import InvalidTokenError
 
 TOKEN_LIFETIME = timedelta(days=90)
@@ -34,3 +36,9 @@ def verify_and_renew_token(row: AuthToken | None) -> AuthToken:
         )
         db.session.commit()
     return row
+
+
+def revoke_token(token_id: UUID) -> None:
+    """Delete the token row, and close its sockets once the caller commits."""
+    db.session.execute(delete(AuthToken).where(AuthToken.id == token_id))
+    run_after_commit(partial(close_sockets, token_id))

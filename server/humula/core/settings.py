@@ -1,7 +1,7 @@
 """Settings, read from the environment variables of the same names in upper case."""
 
 from pathlib import Path
-from typing import Annotated, cast
+from typing import Annotated, Literal, cast
 
 from flask import current_app
 from pydantic import Field, SecretStr, ValidationError
@@ -25,6 +25,14 @@ class Settings(BaseSettings):
 
     # Mail-to-SMS gateway
     mail_server: str
+    mail_port: int = 587
+    mail_security: Literal["starttls", "tls", "none"] = "starttls"
+    mail_username: str = ""
+    mail_password: SecretStr = SecretStr("")
+    mail_sender: str
+    mail_timeout_seconds: float = 5
+    sms_address_template: SecretStr
+    sms_subject: str = ""
 
     # Payment provider
     payment_gateway_url: str

@@ -18,6 +18,18 @@ def upgrade() -> None:
         sa.UniqueConstraint("phone", name=op.f("uq_auth_users_phone")),
     )
     op.create_table(
+        "phone_codes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=False),
+        sa.Column("wrong_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_phone_codes")),
+    )
+    with op.batch_alter_table("phone_codes", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_phone_codes_phone"), ["phone"], unique=False)
+
+    op.create_table(
         "vehicle_types",
         sa.Column(
             "code",
@@ -357,4 +369,8 @@ def downgrade() -> None:
 
     op.drop_table("auth_tokens")
     op.drop_table("vehicle_types")
+    with op.batch_alter_table("phone_codes", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_phone_codes_phone"))
+
+    op.drop_table("phone_codes")
     op.drop_table("auth_users")

@@ -1,6 +1,23 @@
 import { baseApi as api } from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    sendPhoneCode: build.mutation<SendPhoneCodeApiResponse, SendPhoneCodeApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/phone/start`,
+        method: 'POST',
+        body: queryArg.phoneRequest,
+      }),
+    }),
+    signInWithPhone: build.mutation<SignInWithPhoneApiResponse, SignInWithPhoneApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/phone/verify`,
+        method: 'POST',
+        body: queryArg.phoneCodeRequest,
+      }),
+    }),
+    signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
+      query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
+    }),
     getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
       query: () => ({ url: `/me` }),
     }),
@@ -33,6 +50,16 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
+export type SendPhoneCodeApiResponse = /** status 200 Successful response */ SentCode;
+export type SendPhoneCodeApiArg = {
+  phoneRequest: PhoneRequest;
+};
+export type SignInWithPhoneApiResponse = /** status 200 Successful response */ SignInResult;
+export type SignInWithPhoneApiArg = {
+  phoneCodeRequest: PhoneCodeRequest;
+};
+export type SignOutApiResponse = unknown;
+export type SignOutApiArg = void;
 export type GetProfileApiResponse = /** status 200 Successful response */ Profile;
 export type GetProfileApiArg = void;
 export type SaveProfileApiResponse = /** status 200 Successful response */ Profile;
@@ -52,13 +79,9 @@ export type GetOrderApiArg = {
 };
 export type OpenSocketApiResponse = unknown;
 export type OpenSocketApiArg = void;
-export type Language = 'ar' | 'en';
-export type Profile = {
-  fullName: string;
-  id: string;
-  language: Language;
-  phone: string | null;
-  pushEnabled: boolean;
+export type SentCode = {
+  phone: string;
+  resendAfterSeconds: number;
 };
 export type ErrorResponse = {
   code: string;
@@ -66,6 +89,26 @@ export type ErrorResponse = {
     [key: string]: unknown;
   } | null;
   message: string;
+};
+export type PhoneRequest = {
+  phone: string;
+};
+export type SignInResult = {
+  accessToken: string;
+  hasProfile: boolean;
+  userId: string;
+};
+export type PhoneCodeRequest = {
+  code: string;
+  phone: string;
+};
+export type Language = 'ar' | 'en';
+export type Profile = {
+  fullName: string;
+  id: string;
+  language: Language;
+  phone: string | null;
+  pushEnabled: boolean;
 };
 export type ProfileRequest = {
   fullName: string;
