@@ -19,6 +19,7 @@ from humula.core.rate_limits import configure_rate_limits
 from humula.core.realtime import configure_realtime
 from humula.core.redis_client import configure_redis
 from humula.core.settings import Settings
+from humula.routing.valhalla import configure_valhalla
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
 MAX_BODY_BYTES = 64 * 1024
@@ -29,6 +30,9 @@ BLUEPRINT_MODULES = (
     "humula.auth.routes",
     "humula.customers.routes",
     "humula.drivers.commands",
+    "humula.routing.routes",
+    "humula.photos.routes",
+    "humula.pricing.routes",
     "humula.orders.routes",
 )
 
@@ -36,10 +40,13 @@ BLUEPRINT_MODULES = (
 HANDLER_MODULES = (
     "humula.customers.sockets",
     "humula.drivers.sockets",
+    "humula.photos.tasks",
     "humula.orders.transitions",
 )
 
-PERIODIC_TASK_INTERVALS: dict[str, timedelta] = {}
+PERIODIC_TASK_INTERVALS: dict[str, timedelta] = {
+    "humula.photos.tasks.delete_unused_photos": timedelta(minutes=10),
+}
 
 
 def create_app(settings: Settings, clock: Clock = read_system_clock) -> APIFlask:
@@ -60,6 +67,7 @@ def create_app(settings: Settings, clock: Clock = read_system_clock) -> APIFlask
     configure_sms(app, settings)
     configure_jobs(app, settings, PERIODIC_TASK_INTERVALS)
     configure_realtime(app, settings)
+    configure_valhalla(app, settings)
     configure_openapi(app)
     register_error_handlers(app)
     # Replacing `wsgi_app` is Flask's documented way to add middleware.

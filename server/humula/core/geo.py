@@ -3,8 +3,9 @@
 import math
 from typing import Annotated, Protocol
 
-from pydantic import Field
+from pydantic import BeforeValidator, Field, WithJsonSchema
 
+from humula.core.digits import normalize_digits
 from humula.core.schemas import Schema, Text
 
 EARTH_RADIUS_METERS = 6_371_008.8
@@ -29,6 +30,19 @@ class Coordinates(Schema):
 class Place(Coordinates):
     label: Annotated[Text, Field(max_length=300)]
     note: Annotated[Text, Field(max_length=200)] | None = None
+
+
+def _split_coordinates(text: str) -> dict[str, str]:
+    lat, _, lng = normalize_digits(text).replace("،", ",").partition(",")
+    return {"lat": lat.strip(), "lng": lng.strip()}
+
+
+# A query parameter of the form `lat,lng`.
+CoordinatesText = Annotated[
+    Coordinates,
+    BeforeValidator(_split_coordinates),
+    WithJsonSchema({"type": "string", "examples": ["24.7113,46.6744"]}),
+]
 
 
 def calculate_distance_meters(origin: Point, destination: Point) -> float:

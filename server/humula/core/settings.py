@@ -39,6 +39,8 @@ class Settings(BaseSettings):
 
     # Routing
     valhalla_url: str
+    routing_timeout_seconds: float = Field(default=2, gt=0)
+    routing_traffic_factor: float = Field(default=1.7, gt=0)
 
     # Drivers
     offer_radius_meters: int = 25_000

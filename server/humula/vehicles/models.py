@@ -4,6 +4,7 @@ from sqlalchemy import CheckConstraint, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from humula.core.database import Base
+from humula.core.language import LocalizedText
 
 
 class VehicleCode(StrEnum):
@@ -22,6 +23,7 @@ class VehicleType(Base):
             " AND loader_fee_halalas >= 0",
             name="tariff",
         ),
+        CheckConstraint("cargo_volume_liters > 0 AND cargo_length_cm > 0", name="cargo_size"),
     )
 
     code: Mapped[VehicleCode] = mapped_column(primary_key=True)
@@ -36,3 +38,11 @@ class VehicleType(Base):
     cargo_volume_liters: Mapped[int]
     cargo_length_cm: Mapped[int]
     active: Mapped[bool] = mapped_column(server_default=true())
+
+    @property
+    def name(self) -> LocalizedText:
+        return LocalizedText(ar=self.name_ar, en=self.name_en)
+
+    @property
+    def capacity_text(self) -> LocalizedText:
+        return LocalizedText(ar=self.capacity_text_ar, en=self.capacity_text_en)

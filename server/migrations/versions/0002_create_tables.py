@@ -59,6 +59,10 @@ def upgrade() -> None:
             "base_fare_halalas >= 0 AND per_km_halalas >= 0 AND min_fare_halalas > 0 AND loader_fee_halalas >= 0",
             name=op.f("ck_vehicle_types_tariff"),
         ),
+        sa.CheckConstraint(
+            "cargo_volume_liters > 0 AND cargo_length_cm > 0",
+            name=op.f("ck_vehicle_types_cargo_size"),
+        ),
         sa.PrimaryKeyConstraint("code", name=op.f("pk_vehicle_types")),
     )
     op.create_table(
@@ -296,6 +300,23 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "photos",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_photos_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photos")),
+    )
+    with op.batch_alter_table("photos", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_photos_customer_id_created_at"),
+            ["customer_id", "created_at"],
+            unique=False,
+        )
+
+    op.create_table(
         "order_status_changes",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -335,12 +356,44 @@ def upgrade() -> None:
             batch_op.f("ix_order_status_changes_order_id"), ["order_id"], unique=False
         )
 
+    op.create_table(
+        "photo_attachments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("photo_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("report_id", sa.Uuid(), nullable=True),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_photo_attachments_order_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["photo_id"], ["photos.id"], name=op.f("fk_photo_attachments_photo_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_photo_attachments")),
+    )
+    with op.batch_alter_table("photo_attachments", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_photo_attachments_order_id"), ["order_id"], unique=False
+        )
+        batch_op.create_index(
+            batch_op.f("ix_photo_attachments_photo_id"), ["photo_id"], unique=False
+        )
+
 
 def downgrade() -> None:
+    with op.batch_alter_table("photo_attachments", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_photo_attachments_photo_id"))
+        batch_op.drop_index(batch_op.f("ix_photo_attachments_order_id"))
+
+    op.drop_table("photo_attachments")
     with op.batch_alter_table("order_status_changes", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_order_status_changes_order_id"))
 
     op.drop_table("order_status_changes")
+    with op.batch_alter_table("photos", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_photos_customer_id_created_at"))
+
+    op.drop_table("photos")
     with op.batch_alter_table("orders", schema=None) as batch_op:
         batch_op.drop_index(
             "uq_orders_active_driver",

@@ -18,6 +18,9 @@ const injectedRtkApi = api.injectEndpoints({
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
       query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
     }),
+    getItemCatalog: build.query<GetItemCatalogApiResponse, GetItemCatalogApiArg>({
+      query: () => ({ url: `/item-catalog` }),
+    }),
     getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
       query: () => ({ url: `/me` }),
     }),
@@ -43,8 +46,44 @@ const injectedRtkApi = api.injectEndpoints({
     getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
       query: (queryArg) => ({ url: `/orders/${queryArg.orderId}` }),
     }),
+    uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+      query: (queryArg) => ({
+        url: `/photos`,
+        method: 'POST',
+        body: queryArg.photoUploadRequest,
+      }),
+    }),
+    getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+      query: (queryArg) => ({ url: `/photos/${queryArg.photoId}` }),
+    }),
+    getQuote: build.mutation<GetQuoteApiResponse, GetQuoteApiArg>({
+      query: (queryArg) => ({
+        url: `/quotes`,
+        method: 'POST',
+        body: queryArg.quoteRequest,
+      }),
+    }),
+    getRoute: build.query<GetRouteApiResponse, GetRouteApiArg>({
+      query: (queryArg) => ({
+        url: `/route`,
+        params: {
+          from: queryArg['from'],
+          to: queryArg.to,
+        },
+      }),
+    }),
     openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
       query: () => ({ url: `/socket.io/` }),
+    }),
+    getVehicleRecommendation: build.mutation<
+      GetVehicleRecommendationApiResponse,
+      GetVehicleRecommendationApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/vehicle-recommendations`,
+        method: 'POST',
+        body: queryArg.recommendationRequest,
+      }),
     }),
   }),
   overrideExisting: false,
@@ -60,6 +99,8 @@ export type SignInWithPhoneApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type GetItemCatalogApiResponse = /** status 200 Successful response */ ItemCatalog;
+export type GetItemCatalogApiArg = void;
 export type GetProfileApiResponse = /** status 200 Successful response */ Profile;
 export type GetProfileApiArg = void;
 export type SaveProfileApiResponse = /** status 200 Successful response */ Profile;
@@ -77,8 +118,30 @@ export type GetOrderApiResponse = /** status 200 Successful response */ OrderDet
 export type GetOrderApiArg = {
   orderId: string;
 };
+export type UploadPhotoApiResponse = /** status 201 Successful response */ UploadedPhoto;
+export type UploadPhotoApiArg = {
+  photoUploadRequest: PhotoUploadRequest;
+};
+export type GetPhotoApiResponse = /** status 200 Successful response */ Blob;
+export type GetPhotoApiArg = {
+  photoId: string;
+};
+export type GetQuoteApiResponse = /** status 200 Successful response */ Quote;
+export type GetQuoteApiArg = {
+  quoteRequest: QuoteRequest;
+};
+export type GetRouteApiResponse = /** status 200 Successful response */ Route;
+export type GetRouteApiArg = {
+  from: string;
+  to: string;
+};
 export type OpenSocketApiResponse = unknown;
 export type OpenSocketApiArg = void;
+export type GetVehicleRecommendationApiResponse =
+  /** status 200 Successful response */ VehicleRecommendation;
+export type GetVehicleRecommendationApiArg = {
+  recommendationRequest: RecommendationRequest;
+};
 export type SentCode = {
   phone: string;
   resendAfterSeconds: number;
@@ -101,6 +164,36 @@ export type SignInResult = {
 export type PhoneCodeRequest = {
   code: string;
   phone: string;
+};
+export type CatalogHomeSize = {
+  code: string;
+  itemCounts: {
+    [key: string]: number;
+  };
+  name: string;
+};
+export type ItemCode =
+  | 'sofa'
+  | 'armchair'
+  | 'bed'
+  | 'mattress'
+  | 'wardrobe'
+  | 'table'
+  | 'chair'
+  | 'carpet'
+  | 'fridge'
+  | 'washer'
+  | 'oven'
+  | 'air_conditioner'
+  | 'tv'
+  | 'box';
+export type CatalogItem = {
+  code: ItemCode;
+  name: string;
+};
+export type ItemCatalog = {
+  homeSizes: CatalogHomeSize[];
+  items: CatalogItem[];
 };
 export type Language = 'ar' | 'en';
 export type Profile = {
@@ -229,6 +322,54 @@ export type OrderDetail = {
 export type ActiveOrder = {
   order: OrderDetail | null;
 };
+export type UploadedPhoto = {
+  id: string;
+};
+export type PhotoUploadRequest = {
+  file: Blob;
+};
+export type VehicleQuote = {
+  baseFareHalalas: number;
+  billedKm: number;
+  capacityText: string;
+  code: VehicleCode;
+  distanceFareHalalas: number;
+  feePerLoaderHalalas: number;
+  loaderFeeHalalas: number;
+  minimumFareSupplementHalalas: number;
+  name: string;
+  /** Null when no driver is available nearby. */
+  pickupEtaSeconds: number | null;
+  quotedHalalas: number;
+  totalHalalas: number;
+  vatHalalas: number;
+};
+export type Quote = {
+  distanceMeters: number;
+  durationSeconds: number;
+  /** Routing failed, so this is the straight line × 1.3. */
+  estimated: boolean;
+  /** An encoded polyline with precision 5. */
+  polyline: string;
+  vehicles: VehicleQuote[];
+};
+export type Coordinates = {
+  lat: number;
+  lng: number;
+};
+export type QuoteRequest = {
+  dropoff: Coordinates;
+  loaderCount?: number;
+  pickup: Coordinates;
+};
+export type Route = {
+  distanceMeters: number;
+  durationSeconds: number;
+  /** Routing failed, so this is the straight line × 1.3. */
+  estimated: boolean;
+  /** An encoded polyline with precision 5. */
+  polyline: string;
+};
 export type OrderStatusEvent = {
   orderId: string;
   previousStatus: OrderStatus;
@@ -237,4 +378,22 @@ export type OrderStatusEvent = {
 };
 export type ServerEvents = {
   'order:status': OrderStatusEvent;
+};
+export type VehicleFit = {
+  code: VehicleCode;
+  /** The items' share of the cargo volume; may exceed 100. */
+  fillPercent: number;
+  fits: boolean;
+  /** An item is longer than the cargo space. */
+  tooShort: boolean;
+};
+export type VehicleRecommendation = {
+  /** The smallest vehicle that fits, if any. */
+  vehicleCode: VehicleCode | null;
+  vehicles: VehicleFit[];
+};
+export type RecommendationRequest = {
+  itemCounts: {
+    [key: string]: number;
+  };
 };

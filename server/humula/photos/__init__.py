@@ -1,0 +1,1 @@
+"""Photos of items and of reported problems."""

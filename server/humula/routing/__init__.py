@@ -1,0 +1,1 @@
+"""Road routes from Valhalla, with a straight-line fallback."""
