@@ -28,6 +28,7 @@ MAX_BODY_BYTES = 64 * 1024
 BLUEPRINT_MODULES = (
     "humula.health.routes",
     "humula.auth.routes",
+    "humula.chat.routes",
     "humula.customers.routes",
     "humula.drivers.commands",
     "humula.routing.routes",
@@ -38,6 +39,7 @@ BLUEPRINT_MODULES = (
 
 # Importing each registers its socket handlers, signal receivers or tasks.
 HANDLER_MODULES = (
+    "humula.chat.sockets",
     "humula.customers.sockets",
     "humula.drivers.sockets",
     "humula.photos.tasks",

@@ -317,6 +317,47 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "chat_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "sender_role",
+            sa.Enum(
+                "customer",
+                "driver",
+                name="chatrole",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("client_message_id", sa.Uuid(), nullable=False),
+        sa.Column("body", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["driver_id"], ["drivers.id"], name=op.f("fk_chat_messages_driver_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_chat_messages_order_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_messages")),
+        sa.UniqueConstraint(
+            "order_id",
+            "client_message_id",
+            name=op.f("uq_chat_messages_order_id_client_message_id"),
+        ),
+    )
+    with op.batch_alter_table("chat_messages", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_chat_messages_order_id_sent_at_id"),
+            ["order_id", "sent_at", "id"],
+            unique=False,
+        )
+
+    op.create_table(
         "order_status_changes",
         sa.Column("id", sa.BigInteger(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -390,6 +431,10 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_order_status_changes_order_id"))
 
     op.drop_table("order_status_changes")
+    with op.batch_alter_table("chat_messages", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_chat_messages_order_id_sent_at_id"))
+
+    op.drop_table("chat_messages")
     with op.batch_alter_table("photos", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_photos_customer_id_created_at"))
 

@@ -46,6 +46,15 @@ const injectedRtkApi = api.injectEndpoints({
     getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
       query: (queryArg) => ({ url: `/orders/${queryArg.orderId}` }),
     }),
+    listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.orderId}/messages`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
     uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
       query: (queryArg) => ({
         url: `/photos`,
@@ -117,6 +126,12 @@ export type GetActiveOrderApiArg = void;
 export type GetOrderApiResponse = /** status 200 Successful response */ OrderDetail;
 export type GetOrderApiArg = {
   orderId: string;
+};
+export type ListMessagesApiResponse = /** status 200 Successful response */ MessagePage;
+export type ListMessagesApiArg = {
+  orderId: string;
+  cursor?: string | null;
+  limit?: number;
 };
 export type UploadPhotoApiResponse = /** status 201 Successful response */ UploadedPhoto;
 export type UploadPhotoApiArg = {
@@ -322,6 +337,23 @@ export type OrderDetail = {
 export type ActiveOrder = {
   order: OrderDetail | null;
 };
+export type ChatRole = 'customer' | 'driver';
+export type Message = {
+  body: string;
+  clientMessageId: string;
+  driverId: string;
+  id: string;
+  orderId: string;
+  readAt: string | null;
+  senderRole: ChatRole;
+  sentAt: string;
+};
+export type ChatState = 'open' | 'without_driver' | 'closed';
+export type MessagePage = {
+  items: Message[];
+  nextCursor: string | null;
+  state: ChatState;
+};
 export type UploadedPhoto = {
   id: string;
 };
@@ -370,6 +402,11 @@ export type Route = {
   /** An encoded polyline with precision 5. */
   polyline: string;
 };
+export type MessagesReadEvent = {
+  messageIds: string[];
+  orderId: string;
+  readAt: string;
+};
 export type OrderStatusEvent = {
   orderId: string;
   previousStatus: OrderStatus;
@@ -377,7 +414,21 @@ export type OrderStatusEvent = {
   version: number;
 };
 export type ServerEvents = {
+  'chat:message': Message;
+  'chat:read': MessagesReadEvent;
   'order:status': OrderStatusEvent;
+};
+export type ReadMessagesRequest = {
+  lastMessageId?: string | null;
+  orderId: string;
+};
+export type SendMessageAcknowledgement = {
+  message: Message;
+};
+export type SendMessageRequest = {
+  body: string;
+  clientMessageId: string;
+  orderId: string;
 };
 export type VehicleFit = {
   code: VehicleCode;
