@@ -21,6 +21,7 @@ class ProcessSpec:
 def list_server_processes(stack: Stack) -> list[ProcessSpec]:
     return [
         # Mail-to-SMS gateway
+        _define_stand_in("smtp", "dev.stack.smtp_inbox", LOOPBACK_HOST, stack.ports.smtp),
         # Sign-in providers
         # Payment provider
         # Routing
