@@ -64,6 +64,8 @@ def build_environment(stack: Stack) -> dict[str, str]:
         "SMS_ADDRESS_TEMPLATE": "{digits}@sms.test",
         # Payment provider
         "PAYMENT_GATEWAY_URL": f"http://127.0.0.1:{stack.ports.payments}",
+        "PAYMENT_GATEWAY_SECRET_KEY": "test-secret-key",
+        "PAYMENT_WEBHOOK_SECRET": "development-webhook-secret-that-protects-nothing",
         # Routing
         "VALHALLA_URL": f"http://127.0.0.1:{stack.ports.valhalla}",
         # Photos

@@ -24,6 +24,7 @@ def list_server_processes(stack: Stack) -> list[ProcessSpec]:
         _define_stand_in("smtp", "dev.stack.smtp_inbox", LOOPBACK_HOST, stack.ports.smtp),
         # Sign-in providers
         # Payment provider
+        _define_stand_in("payments", "test.fake_payments", stack.bind_host, stack.ports.payments),
         # Routing
         # The server
         _define_api(stack),

@@ -19,6 +19,7 @@ from humula.core.rate_limits import configure_rate_limits
 from humula.core.realtime import configure_realtime
 from humula.core.redis_client import configure_redis
 from humula.core.settings import Settings
+from humula.payments.http_gateway import configure_payment_gateway
 from humula.routing.valhalla import configure_valhalla
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent.parent / "migrations"
@@ -32,6 +33,8 @@ BLUEPRINT_MODULES = (
     "humula.customers.routes",
     "humula.drivers.commands",
     "humula.routing.routes",
+    "humula.payments.routes",
+    "humula.wallet.routes",
     "humula.photos.routes",
     "humula.pricing.routes",
     "humula.orders.routes",
@@ -47,6 +50,8 @@ HANDLER_MODULES = (
 )
 
 PERIODIC_TASK_INTERVALS: dict[str, timedelta] = {
+    "humula.payments.settlement.settle_open_payments": timedelta(seconds=15),
+    "humula.payments.cards.purge_deleted_cards": timedelta(minutes=5),
     "humula.photos.tasks.delete_unused_photos": timedelta(minutes=10),
 }
 
@@ -66,6 +71,7 @@ def create_app(settings: Settings, clock: Clock = read_system_clock) -> APIFlask
     configure_redis(app, settings)
     configure_rate_limits(app, settings)
     configure_signing(app, settings)
+    configure_payment_gateway(app, settings)
     configure_sms(app, settings)
     configure_jobs(app, settings, PERIODIC_TASK_INTERVALS)
     configure_realtime(app, settings)

@@ -36,6 +36,9 @@ class Settings(BaseSettings):
 
     # Payment provider
     payment_gateway_url: str
+    payment_gateway_secret_key: SecretStr
+    payment_gateway_timeout_seconds: float = 8
+    payment_webhook_secret: SigningKey
 
     # Routing
     valhalla_url: str

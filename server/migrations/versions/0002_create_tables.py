@@ -317,6 +317,42 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "saved_cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("brand", sa.Text(), nullable=False),
+        sa.Column("last4", sa.Text(), nullable=False),
+        sa.Column("fingerprint", sa.Text(), nullable=False),
+        sa.Column("provider_token", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_saved_cards_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_cards")),
+    )
+    with op.batch_alter_table("saved_cards", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_saved_cards_customer_id"), ["customer_id"], unique=False
+        )
+        batch_op.create_index(
+            "ix_saved_cards_deleted",
+            ["deleted_at"],
+            unique=False,
+            postgresql_where=sa.text("deleted_at NOTNULL"),
+        )
+
+    op.create_table(
+        "wallets",
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("balance_halalas", sa.Integer(), nullable=False),
+        sa.CheckConstraint("balance_halalas >= 0", name=op.f("ck_wallets_balance")),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_wallets_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("customer_id", name=op.f("pk_wallets")),
+    )
+    op.create_table(
         "chat_messages",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("order_id", sa.Uuid(), nullable=False),
@@ -398,6 +434,111 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=False),
+        sa.Column(
+            "source_type",
+            sa.Enum(
+                "new_card",
+                "saved_card",
+                "apple_pay",
+                name="sourcetype",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("saved_card_id", sa.Uuid(), nullable=True),
+        sa.Column("amount_halalas", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "requires_action",
+                "failed",
+                "authorized",
+                "captured",
+                "released",
+                "capture_failed",
+                name="paymentstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("captured_halalas", sa.Integer(), nullable=False),
+        sa.Column("verification_url", sa.Text(), nullable=True),
+        sa.Column("failure_code", sa.Text(), nullable=True),
+        sa.Column("failure_message", sa.Text(), nullable=True),
+        sa.Column("card_brand", sa.Text(), nullable=True),
+        sa.Column("card_last4", sa.Text(), nullable=True),
+        sa.Column("requested_capture_halalas", sa.Integer(), nullable=True),
+        sa.Column("release_requested", sa.Boolean(), nullable=False),
+        sa.Column("refund_halalas", sa.Integer(), nullable=False),
+        sa.Column(
+            "refund_status",
+            sa.Enum(
+                "pending",
+                "succeeded",
+                "failed",
+                name="refundstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=True,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("settlement_attempted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "NOT (release_requested AND requested_capture_halalas IS NOT NULL)",
+            name=op.f("ck_payments_one_intent"),
+        ),
+        sa.CheckConstraint("amount_halalas > 0", name=op.f("ck_payments_amount")),
+        sa.CheckConstraint(
+            "captured_halalas BETWEEN 0 AND amount_halalas", name=op.f("ck_payments_captured")
+        ),
+        sa.CheckConstraint(
+            "refund_halalas BETWEEN 0 AND captured_halalas", name=op.f("ck_payments_refund")
+        ),
+        sa.CheckConstraint(
+            "requested_capture_halalas BETWEEN 1 AND amount_halalas",
+            name=op.f("ck_payments_requested_capture"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_payments_customer_id")
+        ),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_payments_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_payments")),
+        sa.UniqueConstraint(
+            "customer_id", "idempotency_key", name=op.f("uq_payments_customer_id_idempotency_key")
+        ),
+    )
+    with op.batch_alter_table("payments", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_payments_order_id"), ["order_id"], unique=False)
+        batch_op.create_index(
+            "ix_payments_unsettled",
+            ["settlement_attempted_at"],
+            unique=False,
+            postgresql_where=sa.text(
+                "(status IN ('pending', 'requires_action') OR refund_status = 'pending' OR (status = 'authorized' AND (release_requested OR requested_capture_halalas IS NOT NULL)))"
+            ),
+        )
+        batch_op.create_index(
+            "uq_payments_live_order",
+            ["order_id"],
+            unique=True,
+            postgresql_where=sa.text(
+                "status IN ('pending', 'requires_action', 'authorized', 'captured') AND NOT release_requested"
+            ),
+        )
+
+    op.create_table(
         "photo_attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("photo_id", sa.Uuid(), nullable=False),
@@ -420,13 +561,106 @@ def upgrade() -> None:
             batch_op.f("ix_photo_attachments_photo_id"), ["photo_id"], unique=False
         )
 
+    op.create_table(
+        "wallet_transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "topup",
+                "payment",
+                "refund",
+                name="transactiontype",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount_halalas", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "succeeded",
+                "failed",
+                name="transactionstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("order_id", sa.Uuid(), nullable=True),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
+        sa.Column("manual_reference", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "CASE type WHEN 'topup' THEN amount_halalas > 0 WHEN 'payment' THEN amount_halalas < 0 ELSE amount_halalas <> 0 END",
+            name=op.f("ck_wallet_transactions_amount_sign"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_wallet_transactions_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_wallet_transactions_order_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payment_id"], ["payments.id"], name=op.f("fk_wallet_transactions_payment_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_wallet_transactions")),
+        sa.UniqueConstraint("order_id", "type", name=op.f("uq_wallet_transactions_order_id_type")),
+    )
+    with op.batch_alter_table("wallet_transactions", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_wallet_transactions_customer_id_created_at_id"),
+            ["customer_id", "created_at", "id"],
+            unique=False,
+        )
+        batch_op.create_index(
+            "ix_wallet_transactions_pending",
+            ["customer_id"],
+            unique=False,
+            postgresql_where=sa.text("status = 'pending'"),
+        )
+        batch_op.create_index(
+            "uq_wallet_transactions_payment",
+            ["payment_id", "type", sa.literal_column("(amount_halalas > 0)")],
+            unique=True,
+        )
+
 
 def downgrade() -> None:
+    with op.batch_alter_table("wallet_transactions", schema=None) as batch_op:
+        batch_op.drop_index("uq_wallet_transactions_payment")
+        batch_op.drop_index(
+            "ix_wallet_transactions_pending", postgresql_where=sa.text("status = 'pending'")
+        )
+        batch_op.drop_index(batch_op.f("ix_wallet_transactions_customer_id_created_at_id"))
+
+    op.drop_table("wallet_transactions")
     with op.batch_alter_table("photo_attachments", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_photo_attachments_photo_id"))
         batch_op.drop_index(batch_op.f("ix_photo_attachments_order_id"))
 
     op.drop_table("photo_attachments")
+    with op.batch_alter_table("payments", schema=None) as batch_op:
+        batch_op.drop_index(
+            "uq_payments_live_order",
+            postgresql_where=sa.text(
+                "status IN ('pending', 'requires_action', 'authorized', 'captured') AND NOT release_requested"
+            ),
+        )
+        batch_op.drop_index(
+            "ix_payments_unsettled",
+            postgresql_where=sa.text(
+                "(status IN ('pending', 'requires_action') OR refund_status = 'pending' OR (status = 'authorized' AND (release_requested OR requested_capture_halalas IS NOT NULL)))"
+            ),
+        )
+        batch_op.drop_index(batch_op.f("ix_payments_order_id"))
+
+    op.drop_table("payments")
     with op.batch_alter_table("order_status_changes", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_order_status_changes_order_id"))
 
@@ -435,6 +669,14 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_chat_messages_order_id_sent_at_id"))
 
     op.drop_table("chat_messages")
+    op.drop_table("wallets")
+    with op.batch_alter_table("saved_cards", schema=None) as batch_op:
+        batch_op.drop_index(
+            "ix_saved_cards_deleted", postgresql_where=sa.text("deleted_at NOTNULL")
+        )
+        batch_op.drop_index(batch_op.f("ix_saved_cards_customer_id"))
+
+    op.drop_table("saved_cards")
     with op.batch_alter_table("photos", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_photos_customer_id_created_at"))
 

@@ -18,6 +18,15 @@ const injectedRtkApi = api.injectEndpoints({
     signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
       query: () => ({ url: `/auth/sign-out`, method: 'POST' }),
     }),
+    listCards: build.query<ListCardsApiResponse, ListCardsApiArg>({
+      query: () => ({ url: `/cards` }),
+    }),
+    deleteCard: build.mutation<DeleteCardApiResponse, DeleteCardApiArg>({
+      query: (queryArg) => ({
+        url: `/cards/${queryArg.cardId}`,
+        method: 'DELETE',
+      }),
+    }),
     getItemCatalog: build.query<GetItemCatalogApiResponse, GetItemCatalogApiArg>({
       query: () => ({ url: `/item-catalog` }),
     }),
@@ -54,6 +63,9 @@ const injectedRtkApi = api.injectEndpoints({
           limit: queryArg.limit,
         },
       }),
+    }),
+    getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
+      query: (queryArg) => ({ url: `/payments/${queryArg.paymentId}` }),
     }),
     uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
       query: (queryArg) => ({
@@ -94,6 +106,34 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.recommendationRequest,
       }),
     }),
+    getWallet: build.query<GetWalletApiResponse, GetWalletApiArg>({
+      query: () => ({ url: `/wallet` }),
+    }),
+    refundWalletBalance: build.mutation<RefundWalletBalanceApiResponse, RefundWalletBalanceApiArg>({
+      query: () => ({ url: `/wallet/refund`, method: 'POST' }),
+    }),
+    topUpWallet: build.mutation<TopUpWalletApiResponse, TopUpWalletApiArg>({
+      query: (queryArg) => ({
+        url: `/wallet/topup`,
+        method: 'POST',
+        body: queryArg.topUpRequest,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    listWalletTransactions: build.query<
+      ListWalletTransactionsApiResponse,
+      ListWalletTransactionsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/wallet/transactions`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
   }),
   overrideExisting: false,
 });
@@ -108,6 +148,12 @@ export type SignInWithPhoneApiArg = {
 };
 export type SignOutApiResponse = unknown;
 export type SignOutApiArg = void;
+export type ListCardsApiResponse = /** status 200 Successful response */ SavedCardList;
+export type ListCardsApiArg = void;
+export type DeleteCardApiResponse = unknown;
+export type DeleteCardApiArg = {
+  cardId: string;
+};
 export type GetItemCatalogApiResponse = /** status 200 Successful response */ ItemCatalog;
 export type GetItemCatalogApiArg = void;
 export type GetProfileApiResponse = /** status 200 Successful response */ Profile;
@@ -133,6 +179,10 @@ export type ListMessagesApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type GetPaymentApiResponse = /** status 200 Successful response */ PaymentResult;
+export type GetPaymentApiArg = {
+  paymentId: string;
+};
 export type UploadPhotoApiResponse = /** status 201 Successful response */ UploadedPhoto;
 export type UploadPhotoApiArg = {
   photoUploadRequest: PhotoUploadRequest;
@@ -157,6 +207,22 @@ export type GetVehicleRecommendationApiResponse =
 export type GetVehicleRecommendationApiArg = {
   recommendationRequest: RecommendationRequest;
 };
+export type GetWalletApiResponse = /** status 200 Successful response */ WalletSummary;
+export type GetWalletApiArg = void;
+export type RefundWalletBalanceApiResponse =
+  /** status 200 Successful response */ BalanceRefundResult;
+export type RefundWalletBalanceApiArg = void;
+export type TopUpWalletApiResponse = /** status 200 Successful response */ TopUpResult;
+export type TopUpWalletApiArg = {
+  'Idempotency-Key': string;
+  topUpRequest: TopUpRequest;
+};
+export type ListWalletTransactionsApiResponse =
+  /** status 200 Successful response */ WalletEntryPage;
+export type ListWalletTransactionsApiArg = {
+  cursor?: string | null;
+  limit?: number;
+};
 export type SentCode = {
   phone: string;
   resendAfterSeconds: number;
@@ -179,6 +245,14 @@ export type SignInResult = {
 export type PhoneCodeRequest = {
   code: string;
   phone: string;
+};
+export type SavedCardSummary = {
+  brand: string;
+  id: string;
+  last4: string;
+};
+export type SavedCardList = {
+  items: SavedCardSummary[];
 };
 export type CatalogHomeSize = {
   code: string;
@@ -354,6 +428,21 @@ export type MessagePage = {
   nextCursor: string | null;
   state: ChatState;
 };
+export type PaymentStatus =
+  | 'pending'
+  | 'requires_action'
+  | 'failed'
+  | 'authorized'
+  | 'captured'
+  | 'released'
+  | 'capture_failed';
+export type PaymentResult = {
+  amountHalalas: number;
+  failureMessage: string | null;
+  id: string;
+  status: PaymentStatus;
+  verificationUrl: string | null;
+};
 export type UploadedPhoto = {
   id: string;
 };
@@ -413,10 +502,14 @@ export type OrderStatusEvent = {
   status: OrderStatus;
   version: number;
 };
+export type WalletUpdatedEvent = {
+  transactionId: string;
+};
 export type ServerEvents = {
   'chat:message': Message;
   'chat:read': MessagesReadEvent;
   'order:status': OrderStatusEvent;
+  'wallet:updated': WalletUpdatedEvent;
 };
 export type ReadMessagesRequest = {
   lastMessageId?: string | null;
@@ -447,4 +540,59 @@ export type RecommendationRequest = {
   itemCounts: {
     [key: string]: number;
   };
+};
+export type WalletSummary = {
+  balanceHalalas: number;
+  capHalalas: number;
+  maxTopUpHalalas: number;
+  minTopUpHalalas: number;
+  pendingTopUpHalalas: number;
+};
+export type BalanceRefundResult = {
+  /** What the provider cannot refund; support pays it. */
+  balanceHalalas: number;
+  /** Debited, and not confirmed by the provider yet. */
+  pendingHalalas: number;
+  refundedHalalas: number;
+};
+export type TopUpResult = {
+  payment: PaymentResult;
+  /** An earlier request with this key started the top-up. */
+  repeated: boolean;
+};
+export type NewCardSource = {
+  save?: boolean;
+  token: string;
+  type: 'new_card';
+};
+export type SavedCardSource = {
+  cardId: string;
+  type: 'saved_card';
+};
+export type ApplePaySource = {
+  paymentData: string;
+  type: 'apple_pay';
+};
+export type TopUpRequest = {
+  amountHalalas: number;
+  source: NewCardSource | SavedCardSource | ApplePaySource;
+};
+export type SourceType = 'new_card' | 'saved_card' | 'apple_pay';
+export type TransactionStatus = 'pending' | 'succeeded' | 'failed';
+export type TransactionType = 'topup' | 'payment' | 'refund';
+export type WalletEntry = {
+  amountHalalas: number;
+  cardBrand: string | null;
+  cardLast4: string | null;
+  createdAt: string;
+  failureMessage: string | null;
+  id: string;
+  orderId: string | null;
+  sourceType: SourceType | null;
+  status: TransactionStatus;
+  type: TransactionType;
+};
+export type WalletEntryPage = {
+  items: WalletEntry[];
+  nextCursor: string | null;
 };

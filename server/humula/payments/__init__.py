@@ -1,0 +1,1 @@
+"""Card and Apple Pay payments at the payment provider, and saved cards."""

@@ -1,0 +1,1 @@
+"""The customer's balance: top-ups, payments and refunds."""
