@@ -2,6 +2,7 @@
 
 import gc
 
+import gevent
 from gunicorn.workers.base import Worker
 
 wsgi_app = "humula.wsgi:app"
@@ -18,3 +19,15 @@ def post_worker_init(worker: Worker) -> None:
     # A full collection over the imported modules would pause every socket of the worker.
     gc.freeze()
     gc.set_threshold(50_000, 20, 100)
+    gevent.spawn(_close_sockets_at_shutdown, worker)
+
+
+def _close_sockets_at_shutdown(worker: Worker) -> None:
+    """Requests finish by themselves, but an open socket would last until `graceful_timeout`."""
+    # Imported in the worker, after gevent's patches.
+    from humula.core.realtime import close_all_sockets
+
+    while True:
+        gevent.sleep(0.5)
+        if not worker.alive:
+            close_all_sockets()

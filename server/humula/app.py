@@ -14,6 +14,7 @@ from humula.core.clock import Clock, read_system_clock
 from humula.core.database import configure_database, db
 from humula.core.error_handlers import register_error_handlers
 from humula.core.jobs import configure_jobs
+from humula.core.logs import register_request_logging
 from humula.core.openapi import configure_openapi
 from humula.core.rate_limits import configure_rate_limits
 from humula.core.realtime import configure_realtime
@@ -66,6 +67,7 @@ def create_app(settings: Settings, clock: Clock = read_system_clock) -> APIFlask
     for module_name in BLUEPRINT_MODULES:
         app.register_blueprint(import_module(module_name).blueprint)
 
+    register_request_logging(app)
     configure_database(app, settings)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     configure_redis(app, settings)

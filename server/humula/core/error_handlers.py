@@ -34,13 +34,13 @@ _ERRORS_BY_STATUS_CODE: dict[int, type[ApiError]] = {
 
 def register_error_handlers(app: APIFlask) -> None:
     app.error_processor(_handle_framework_error)
-    app.register_error_handler(ApiError, _handle_api_error)
+    app.register_error_handler(ApiError, handle_api_error)
     app.register_error_handler(HTTPException, _handle_werkzeug_error)
     for error_type in STORAGE_ERRORS:
         app.register_error_handler(error_type, _handle_storage_error)
 
 
-def _handle_api_error(error: ApiError) -> Response:
+def handle_api_error(error: ApiError) -> Response:
     response = jsonify(error.build_response().model_dump(mode="json", exclude_none=True))
     response.status_code = error.status_code
     if "retry_after_seconds" in error.details:
@@ -50,7 +50,7 @@ def _handle_api_error(error: ApiError) -> Response:
 
 def _handle_framework_error(error: HTTPError) -> Response:
     error_type = _ERRORS_BY_STATUS_CODE.get(error.status_code, BadRequestError)
-    response = _handle_api_error(error_type(fields=error.detail) if error.detail else error_type())
+    response = handle_api_error(error_type(fields=error.detail) if error.detail else error_type())
     response.status_code = error.status_code
     return response
 
@@ -63,4 +63,4 @@ def _handle_werkzeug_error(error: HTTPException) -> Response:
 
 def _handle_storage_error(error: Exception) -> Response:
     current_app.logger.error("Storage is unavailable: %s", type(error).__name__)
-    return _handle_api_error(ServiceUnavailableError())
+    return handle_api_error(ServiceUnavailableError())

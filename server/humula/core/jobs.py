@@ -28,6 +28,7 @@ def configure_jobs(
         },
         broker_connection_max_retries=None,
         task_ignore_result=True,
+        worker_hijack_root_logger=False,
         # A periodic task repeats whatever a lost message left undone, so a request never waits.
         task_publish_retry=False,
         beat_schedule={

@@ -48,6 +48,14 @@ def configure_realtime(app: Flask, settings: Settings) -> None:
     )
 
 
+def close_all_sockets() -> None:
+    """Drop this process's connections, so that their clients reconnect to another process."""
+    engine = socketio.server.eio  # type: ignore[attr-defined]  # The stubs omit `server`.
+    for connection in list(engine.sockets.values()):
+        # Without `abort` a client is told that the server ended its session, and stays away.
+        connection.close(wait=False, abort=True)
+
+
 def build_room_name(recipient_id: UUID) -> str:
     """Name the room of all sockets of one customer, driver or token."""
     return str(recipient_id)

@@ -4,7 +4,7 @@ from pathlib import Path
 from typing import Annotated, Literal, cast
 
 from flask import current_app
-from pydantic import Field, SecretStr, ValidationError
+from pydantic import Field, PositiveInt, SecretStr, ValidationError
 from pydantic_settings import BaseSettings
 
 SigningKey = Annotated[SecretStr, Field(min_length=32)]
@@ -22,6 +22,8 @@ class Settings(BaseSettings):
     jwt_secret_key: SigningKey
     trusted_proxy_count: int = 0
     address_rate_limits_enabled: bool = True
+    address_requests_per_minute: PositiveInt = 3000
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
 
     # Mail-to-SMS gateway
     mail_server: str
