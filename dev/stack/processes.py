@@ -3,7 +3,8 @@
 import sys
 from dataclasses import dataclass
 
-from dev.stack.environment import LOOPBACK_HOST, Stack
+from dev.stack.environment import LOOPBACK_HOST, REPOSITORY_DIRECTORY, Stack
+from dev.stack.map_extract import get_extract_path
 
 API_PROCESS_NAME = "api"
 
@@ -26,6 +27,7 @@ def list_server_processes(stack: Stack) -> list[ProcessSpec]:
         # Payment provider
         _define_stand_in("payments", "test.fake_payments", stack.bind_host, stack.ports.payments),
         # Routing
+        define_valhalla(stack),
         # The server
         _define_api(stack),
         _define_celery("worker", "--pool=threads", "--concurrency=4", "--without-mingle"),
@@ -38,6 +40,19 @@ def define_expo(stack: Stack) -> ProcessSpec:
     network = "localhost" if stack.bind_host == LOOPBACK_HOST else "lan"
     command = ["node_modules/.bin/expo", "start", "dev", "--dev-client", f"--host={network}"]
     return ProcessSpec("expo", [*command, f"--port={stack.ports.expo}"], interactive=True)
+
+
+def define_valhalla(stack: Stack) -> ProcessSpec:
+    command = [
+        "node",
+        "dev/stack/valhalla/server.mjs",
+        f"--host={LOOPBACK_HOST}",
+        f"--port={stack.ports.valhalla}",
+        f"--extract={get_extract_path(stack)}",
+        # Temporary stacks share the cache, which is keyed by the extract's hash.
+        f"--cache={REPOSITORY_DIRECTORY / '.data' / 'routing_tiles'}",
+    ]
+    return ProcessSpec("valhalla", command, stack.ports.valhalla)
 
 
 def _define_stand_in(name: str, module: str, host: str, port: int, *options: str) -> ProcessSpec:

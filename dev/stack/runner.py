@@ -10,6 +10,7 @@ from flask_migrate import upgrade
 from dev.stack.application import create_dev_app
 from dev.stack.console.server import serve_console
 from dev.stack.environment import Stack, build_environment
+from dev.stack.map_extract import prepare_extract
 from dev.stack.processes import ProcessSpec, list_server_processes
 from dev.stack.seed import seed_customers
 from dev.stack.supervisor import Supervisor
@@ -36,6 +37,7 @@ def run_stack(stack: Stack, *extra_processes: ProcessSpec) -> Iterator[Superviso
 
 
 def _prepare_data(app: Flask, stack: Stack) -> None:
+    prepare_extract(stack)
     with app.app_context():
         upgrade()
         seed_customers()

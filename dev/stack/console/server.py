@@ -11,13 +11,14 @@ from flask_cors import CORS
 from werkzeug.serving import make_server
 
 from dev.stack.clock import SharedClock
-from dev.stack.console import controls, sms
+from dev.stack.console import controls, routing, sms
 from dev.stack.console.context import ConsoleContext
 from dev.stack.environment import Stack
 from dev.stack.supervisor import Supervisor
 
 BLUEPRINTS = (
     controls.blueprint,
+    routing.blueprint,
     # Mail-to-SMS gateway
     sms.blueprint,
     # Map
