@@ -31,5 +31,5 @@ class SocketClient:
         return self.events[name].get(timeout=EVENT_TIMEOUT_SECONDS)
 
     def disconnect(self):
-        # Without `abort`, the client waits for its reader thread.
-        self.client.eio.disconnect(abort=True)
+        # `client.disconnect()` waits 3 s for a close frame that its reader thread has consumed.
+        self.client.eio.ws.abort()
