@@ -31,6 +31,7 @@ BLUEPRINT_MODULES = (
     "humula.health.routes",
     "humula.auth.routes",
     "humula.chat.routes",
+    "humula.notifications.routes",
     "humula.customers.routes",
     "humula.drivers.commands",
     "humula.routing.routes",
@@ -44,6 +45,7 @@ BLUEPRINT_MODULES = (
 # Importing each registers its socket handlers, signal receivers or tasks.
 HANDLER_MODULES = (
     "humula.chat.sockets",
+    "humula.notifications.sockets",
     "humula.customers.sockets",
     "humula.drivers.sockets",
     "humula.photos.tasks",
@@ -53,6 +55,7 @@ HANDLER_MODULES = (
 PERIODIC_TASK_INTERVALS: dict[str, timedelta] = {
     "humula.payments.settlement.settle_open_payments": timedelta(seconds=15),
     "humula.payments.cards.purge_deleted_cards": timedelta(minutes=5),
+    "humula.notifications.alerts.send_due_alerts": timedelta(seconds=5),
     "humula.photos.tasks.delete_unused_photos": timedelta(minutes=10),
 }
 

@@ -153,6 +153,15 @@ def upgrade() -> None:
         batch_op.create_index(batch_op.f("ix_driver_tokens_driver_id"), ["driver_id"], unique=False)
 
     op.create_table(
+        "notification_permissions",
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("granted", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_notification_permissions_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("customer_id", name=op.f("pk_notification_permissions")),
+    )
+    op.create_table(
         "orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("customer_id", sa.Uuid(), nullable=False),
@@ -539,6 +548,41 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "pending_alerts",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("order_version", sa.Integer(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending_payment",
+                "abandoned",
+                "searching",
+                "assigned",
+                "arrived_pickup",
+                "loading",
+                "in_transit",
+                "delivered",
+                "completed",
+                "cancelled",
+                "expired",
+                name="orderstatus",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("due_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["orders.id"], name=op.f("fk_pending_alerts_order_id")
+        ),
+        sa.PrimaryKeyConstraint("order_id", "order_version", name=op.f("pk_pending_alerts")),
+    )
+    with op.batch_alter_table("pending_alerts", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_pending_alerts_due_at"), ["due_at"], unique=False)
+
+    op.create_table(
         "photo_attachments",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("photo_id", sa.Uuid(), nullable=False),
@@ -645,6 +689,10 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_photo_attachments_order_id"))
 
     op.drop_table("photo_attachments")
+    with op.batch_alter_table("pending_alerts", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_pending_alerts_due_at"))
+
+    op.drop_table("pending_alerts")
     with op.batch_alter_table("payments", schema=None) as batch_op:
         batch_op.drop_index(
             "uq_payments_live_order",
@@ -698,6 +746,7 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_orders_customer_id_created_at_id"))
 
     op.drop_table("orders")
+    op.drop_table("notification_permissions")
     with op.batch_alter_table("driver_tokens", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_driver_tokens_driver_id"))
 

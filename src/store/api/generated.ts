@@ -40,6 +40,16 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.profileRequest,
       }),
     }),
+    reportNotificationPermission: build.mutation<
+      ReportNotificationPermissionApiResponse,
+      ReportNotificationPermissionApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/me/notification-permission`,
+        method: 'PUT',
+        body: queryArg.notificationPermissionReport,
+      }),
+    }),
     listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
       query: (queryArg) => ({
         url: `/orders`,
@@ -161,6 +171,11 @@ export type GetProfileApiArg = void;
 export type SaveProfileApiResponse = /** status 200 Successful response */ Profile;
 export type SaveProfileApiArg = {
   profileRequest: ProfileRequest;
+};
+export type ReportNotificationPermissionApiResponse =
+  /** status 200 Successful response */ NotificationPermissionReport;
+export type ReportNotificationPermissionApiArg = {
+  notificationPermissionReport: NotificationPermissionReport;
 };
 export type ListOrdersApiResponse = /** status 200 Successful response */ OrderPage;
 export type ListOrdersApiArg = {
@@ -296,6 +311,9 @@ export type ProfileRequest = {
   fullName: string;
   language: Language;
   pushEnabled?: boolean | null;
+};
+export type NotificationPermissionReport = {
+  granted: boolean;
 };
 export type Place = {
   label: string;
@@ -510,6 +528,10 @@ export type ServerEvents = {
   'chat:read': MessagesReadEvent;
   'order:status': OrderStatusEvent;
   'wallet:updated': WalletUpdatedEvent;
+};
+export type OrderReceivedRequest = {
+  orderId: string;
+  version: number;
 };
 export type ReadMessagesRequest = {
   lastMessageId?: string | null;

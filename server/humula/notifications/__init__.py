@@ -1,0 +1,1 @@
+"""Text messages about the order changes that the app did not receive."""
