@@ -6,6 +6,8 @@ from pathlib import Path
 
 from sqlalchemy import make_url
 
+from dev.stack.openid.credentials import build_provider_environment
+
 REPOSITORY_DIRECTORY = Path(__file__).parents[2]
 LOOPBACK_HOST = "127.0.0.1"
 
@@ -62,6 +64,8 @@ def build_environment(stack: Stack) -> dict[str, str]:
         "MAIL_SECURITY": "none",
         "MAIL_SENDER": "codes@humula.test",
         "SMS_ADDRESS_TEMPLATE": "{digits}@sms.test",
+        # Sign-in providers
+        **build_provider_environment(f"http://{stack.public_host}:{stack.ports.openid}"),
         # Payment provider
         "PAYMENT_GATEWAY_URL": f"http://127.0.0.1:{stack.ports.payments}",
         "PAYMENT_GATEWAY_SECRET_KEY": "test-secret-key",

@@ -24,6 +24,7 @@ def list_server_processes(stack: Stack) -> list[ProcessSpec]:
         # Mail-to-SMS gateway
         _define_stand_in("smtp", "dev.stack.smtp_inbox", LOOPBACK_HOST, stack.ports.smtp),
         # Sign-in providers
+        _define_stand_in("openid", "dev.stack.openid", stack.bind_host, stack.ports.openid),
         # Payment provider
         _define_stand_in("payments", "test.fake_payments", stack.bind_host, stack.ports.payments),
         # Routing

@@ -44,6 +44,7 @@ BLUEPRINT_MODULES = (
 
 # Importing each registers its socket handlers, signal receivers or tasks.
 HANDLER_MODULES = (
+    "humula.auth.tasks",
     "humula.chat.sockets",
     "humula.notifications.sockets",
     "humula.customers.sockets",
@@ -56,6 +57,8 @@ PERIODIC_TASK_INTERVALS: dict[str, timedelta] = {
     "humula.payments.settlement.settle_open_payments": timedelta(seconds=15),
     "humula.payments.cards.purge_deleted_cards": timedelta(minutes=5),
     "humula.notifications.alerts.send_due_alerts": timedelta(seconds=5),
+    "humula.auth.tasks.revoke_apple_grants": timedelta(minutes=5),
+    "humula.auth.tasks.delete_expired_credentials": timedelta(minutes=30),
     "humula.photos.tasks.delete_unused_photos": timedelta(minutes=10),
 }
 

@@ -21,6 +21,7 @@ from tests.support.storage import reset_storage, save_vehicle_types
 pytest_plugins = [
     "tests.support.payments",
     "tests.support.routing",
+    "tests.support.openid",
     "tests.support.sms",
 ]
 

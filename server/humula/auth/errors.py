@@ -62,3 +62,21 @@ class TooManyWrongCodesError(ApiError):
         ar="أدخلت رمزًا خاطئًا عدة مرات. اطلب رمزًا جديدًا.",
         en="Too many wrong attempts. Ask for a new code.",
     )
+
+
+class ProviderTokenRejectedError(ApiError):
+    status_code = 401
+    code = "provider_token_rejected"
+    message = LocalizedText(
+        ar="تعذّر التحقق من تسجيل دخولك. حاول مرة أخرى.",
+        en="We could not confirm your sign-in. Try again.",
+    )
+
+
+class ProviderUnavailableError(ApiError):
+    status_code = 503
+    code = "provider_unavailable"
+    message = LocalizedText(
+        ar="طريقة الدخول هذه غير متاحة الآن. حاول بعد قليل.",
+        en="This way of signing in is unavailable right now. Try again shortly.",
+    )

@@ -14,6 +14,10 @@ class AuthUser(Base):
 
     id: Mapped[UuidPrimaryKey]
     phone: Mapped[str | None] = mapped_column(unique=True)
+    # The `sub` claims of the providers' ID tokens.
+    apple_subject: Mapped[str | None] = mapped_column(unique=True)
+    google_subject: Mapped[str | None] = mapped_column(unique=True)
+    apple_refresh_token: Mapped[str | None]
     created_at: Mapped[CreationTime]
 
 
@@ -41,3 +45,21 @@ class PhoneCode(Base):
     code_hash: Mapped[str] = mapped_column(default="")
     wrong_attempt_count: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[CreationTime]
+
+
+class UsedNonce(Base):
+    """The nonce of an accepted ID token, kept until the token expires."""
+
+    __tablename__ = "used_nonces"
+
+    nonce_hash: Mapped[str] = mapped_column(primary_key=True)
+    expires_at: Mapped[datetime]
+
+
+class AppleRevocation(Base):
+    """The grant of a deleted account, kept until Apple confirms its revocation."""
+
+    __tablename__ = "apple_revocations"
+
+    id: Mapped[UuidPrimaryKey]
+    refresh_token: Mapped[str]

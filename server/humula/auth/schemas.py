@@ -4,6 +4,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from humula.auth.phone_numbers import parse_phone_number, remove_formatting
+from humula.auth.providers import Provider
 from humula.core.schemas import Schema, Text
 
 
@@ -24,3 +25,31 @@ class SignInResult(Schema):
     access_token: str
     user_id: UUID
     has_profile: bool
+
+
+class ProviderQuery(Schema):
+    provider: Provider
+
+
+class ProviderClient(Schema):
+    """What the app needs to build the provider's authorization request."""
+
+    client_id: str
+    authorization_url: str
+    redirect_uri: str
+
+
+class IdTokenRequest(Schema):
+    id_token: Annotated[Text, Field(min_length=1, max_length=8192)]
+    nonce: Annotated[
+        Text,
+        Field(
+            min_length=16,
+            max_length=256,
+            description="The random text whose SHA-256, in hexadecimal, went to the provider.",
+        ),
+    ]
+
+
+class AppleIdTokenRequest(IdTokenRequest):
+    code: Annotated[Text, Field(min_length=1, max_length=1024)]

@@ -36,6 +36,17 @@ class Settings(BaseSettings):
     sms_address_template: SecretStr
     sms_subject: str = ""
 
+    # Sign-in providers
+    sign_in_return_url: str = "humula://sign-in"
+    apple_client_id: str
+    apple_team_id: str
+    apple_key_id: str
+    apple_private_key: SecretStr
+    apple_url: str = "https://appleid.apple.com"
+    google_client_id: str
+    google_authorization_url: str = "https://accounts.google.com/o/oauth2/v2/auth"
+    google_keys_url: str = "https://www.googleapis.com/oauth2/v3/certs"
+
     # Payment provider
     payment_gateway_url: str
     payment_gateway_secret_key: SecretStr

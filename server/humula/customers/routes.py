@@ -1,6 +1,7 @@
 from apiflask import APIBlueprint
 
 from humula.auth.guards import get_current_token, user_auth
+from humula.auth.schemas import PhoneCodeRequest
 from humula.customers import service
 from humula.customers.guards import customer_auth, get_current_customer
 from humula.customers.schemas import Profile, ProfileRequest
@@ -23,3 +24,12 @@ def get_profile() -> Profile:
 def save_profile(body: ProfileRequest) -> Profile:
     """Save the profile. The first call creates it."""
     return Profile.model_validate(service.save_profile(get_current_token().auth_user_id, body))
+
+
+@blueprint.put("/me/phone")
+@blueprint.auth_required(customer_auth)
+@blueprint.input(PhoneCodeRequest, arg_name="body")
+@blueprint.output(Profile)
+def add_phone(body: PhoneCodeRequest) -> Profile:
+    """Add a phone to an Apple or Google account, with a code from `/auth/phone/start`."""
+    return Profile.model_validate(service.add_phone(get_current_customer(), body.phone, body.code))

@@ -10,11 +10,22 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "apple_revocations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("refresh_token", sa.Text(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_apple_revocations")),
+    )
+    op.create_table(
         "auth_users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("apple_subject", sa.Text(), nullable=True),
+        sa.Column("google_subject", sa.Text(), nullable=True),
+        sa.Column("apple_refresh_token", sa.Text(), nullable=True),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_users")),
+        sa.UniqueConstraint("apple_subject", name=op.f("uq_auth_users_apple_subject")),
+        sa.UniqueConstraint("google_subject", name=op.f("uq_auth_users_google_subject")),
         sa.UniqueConstraint("phone", name=op.f("uq_auth_users_phone")),
     )
     op.create_table(
@@ -29,6 +40,12 @@ def upgrade() -> None:
     with op.batch_alter_table("phone_codes", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_phone_codes_phone"), ["phone"], unique=False)
 
+    op.create_table(
+        "used_nonces",
+        sa.Column("nonce_hash", sa.Text(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("nonce_hash", name=op.f("pk_used_nonces")),
+    )
     op.create_table(
         "vehicle_types",
         sa.Column(
@@ -758,8 +775,10 @@ def downgrade() -> None:
 
     op.drop_table("auth_tokens")
     op.drop_table("vehicle_types")
+    op.drop_table("used_nonces")
     with op.batch_alter_table("phone_codes", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_phone_codes_phone"))
 
     op.drop_table("phone_codes")
     op.drop_table("auth_users")
+    op.drop_table("apple_revocations")

@@ -1,6 +1,34 @@
 import { baseApi as api } from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: (build) => ({
+    signInWithApple: build.mutation<SignInWithAppleApiResponse, SignInWithAppleApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/apple`,
+        method: 'POST',
+        body: queryArg.appleIdTokenRequest,
+      }),
+    }),
+    relayProviderResponse: build.mutation<
+      RelayProviderResponseApiResponse,
+      RelayProviderResponseApiArg
+    >({
+      query: () => ({ url: `/auth/callback`, method: 'POST' }),
+    }),
+    getProviderClient: build.query<GetProviderClientApiResponse, GetProviderClientApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/client`,
+        params: {
+          provider: queryArg.provider,
+        },
+      }),
+    }),
+    signInWithGoogle: build.mutation<SignInWithGoogleApiResponse, SignInWithGoogleApiArg>({
+      query: (queryArg) => ({
+        url: `/auth/google`,
+        method: 'POST',
+        body: queryArg.idTokenRequest,
+      }),
+    }),
     sendPhoneCode: build.mutation<SendPhoneCodeApiResponse, SendPhoneCodeApiArg>({
       query: (queryArg) => ({
         url: `/auth/phone/start`,
@@ -48,6 +76,13 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/me/notification-permission`,
         method: 'PUT',
         body: queryArg.notificationPermissionReport,
+      }),
+    }),
+    addPhone: build.mutation<AddPhoneApiResponse, AddPhoneApiArg>({
+      query: (queryArg) => ({
+        url: `/me/phone`,
+        method: 'PUT',
+        body: queryArg.phoneCodeRequest,
       }),
     }),
     listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
@@ -148,6 +183,20 @@ const injectedRtkApi = api.injectEndpoints({
   overrideExisting: false,
 });
 export { injectedRtkApi as generatedApi };
+export type SignInWithAppleApiResponse = /** status 200 Successful response */ SignInResult;
+export type SignInWithAppleApiArg = {
+  appleIdTokenRequest: AppleIdTokenRequest;
+};
+export type RelayProviderResponseApiResponse = unknown;
+export type RelayProviderResponseApiArg = void;
+export type GetProviderClientApiResponse = /** status 200 Successful response */ ProviderClient;
+export type GetProviderClientApiArg = {
+  provider: Provider;
+};
+export type SignInWithGoogleApiResponse = /** status 200 Successful response */ SignInResult;
+export type SignInWithGoogleApiArg = {
+  idTokenRequest: IdTokenRequest;
+};
 export type SendPhoneCodeApiResponse = /** status 200 Successful response */ SentCode;
 export type SendPhoneCodeApiArg = {
   phoneRequest: PhoneRequest;
@@ -176,6 +225,10 @@ export type ReportNotificationPermissionApiResponse =
   /** status 200 Successful response */ NotificationPermissionReport;
 export type ReportNotificationPermissionApiArg = {
   notificationPermissionReport: NotificationPermissionReport;
+};
+export type AddPhoneApiResponse = /** status 200 Successful response */ Profile;
+export type AddPhoneApiArg = {
+  phoneCodeRequest: PhoneCodeRequest;
 };
 export type ListOrdersApiResponse = /** status 200 Successful response */ OrderPage;
 export type ListOrdersApiArg = {
@@ -238,9 +291,10 @@ export type ListWalletTransactionsApiArg = {
   cursor?: string | null;
   limit?: number;
 };
-export type SentCode = {
-  phone: string;
-  resendAfterSeconds: number;
+export type SignInResult = {
+  accessToken: string;
+  hasProfile: boolean;
+  userId: string;
 };
 export type ErrorResponse = {
   code: string;
@@ -249,13 +303,29 @@ export type ErrorResponse = {
   } | null;
   message: string;
 };
+export type AppleIdTokenRequest = {
+  code: string;
+  idToken: string;
+  /** The random text whose SHA-256, in hexadecimal, went to the provider. */
+  nonce: string;
+};
+export type ProviderClient = {
+  authorizationUrl: string;
+  clientId: string;
+  redirectUri: string;
+};
+export type Provider = 'apple' | 'google';
+export type IdTokenRequest = {
+  idToken: string;
+  /** The random text whose SHA-256, in hexadecimal, went to the provider. */
+  nonce: string;
+};
+export type SentCode = {
+  phone: string;
+  resendAfterSeconds: number;
+};
 export type PhoneRequest = {
   phone: string;
-};
-export type SignInResult = {
-  accessToken: string;
-  hasProfile: boolean;
-  userId: string;
 };
 export type PhoneCodeRequest = {
   code: string;
