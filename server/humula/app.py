@@ -38,6 +38,8 @@ BLUEPRINT_MODULES = (
     "humula.payments.routes",
     "humula.wallet.routes",
     "humula.photos.routes",
+    "humula.places.routes",
+    "humula.places.commands",
     "humula.pricing.routes",
     "humula.orders.routes",
 )

@@ -29,6 +29,69 @@ def upgrade() -> None:
         sa.UniqueConstraint("phone", name=op.f("uq_auth_users_phone")),
     )
     op.create_table(
+        "map_places",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "city",
+                "village",
+                "district",
+                "main_road",
+                "street",
+                "landmark",
+                "point_of_interest",
+                "address",
+                name="placekind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("name_ar", sa.Text(), nullable=False),
+        sa.Column("name_en", sa.Text(), nullable=False),
+        sa.Column("spellings", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("boundary", sa.Text(), nullable=True),
+        sa.Column("district_ar", sa.Text(), nullable=True),
+        sa.Column("district_en", sa.Text(), nullable=True),
+        sa.Column("city_ar", sa.Text(), nullable=True),
+        sa.Column("city_en", sa.Text(), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_map_places")),
+    )
+    with op.batch_alter_table("map_places", schema=None) as batch_op:
+        batch_op.create_index(
+            "ix_map_places_building_location",
+            [sa.literal_column("point(lng, lat)")],
+            unique=False,
+            postgresql_using="gist",
+            postgresql_where=sa.text("kind IN ('landmark', 'point_of_interest', 'address')"),
+        )
+        batch_op.create_index(
+            "ix_map_places_city_location",
+            [sa.literal_column("point(lng, lat)")],
+            unique=False,
+            postgresql_using="gist",
+            postgresql_where=sa.text("kind IN ('city')"),
+        )
+        batch_op.create_index(
+            "ix_map_places_district_location",
+            [sa.literal_column("point(lng, lat)")],
+            unique=False,
+            postgresql_using="gist",
+            postgresql_where=sa.text("kind IN ('district')"),
+        )
+        batch_op.create_index(
+            "ix_map_places_village_location",
+            [sa.literal_column("point(lng, lat)")],
+            unique=False,
+            postgresql_using="gist",
+            postgresql_where=sa.text("kind IN ('village')"),
+        )
+
+    op.create_table(
         "phone_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=False),
@@ -39,6 +102,38 @@ def upgrade() -> None:
     )
     with op.batch_alter_table("phone_codes", schema=None) as batch_op:
         batch_op.create_index(batch_op.f("ix_phone_codes_phone"), ["phone"], unique=False)
+
+    op.create_table(
+        "place_search_keys",
+        sa.Column("key", sa.Text(collation="C"), nullable=False),
+        sa.Column("place_id", sa.Integer(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+    )
+    with op.batch_alter_table("place_search_keys", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_place_search_keys_key"),
+            ["key"],
+            unique=False,
+            postgresql_include=["place_id", "lat", "lng"],
+        )
+
+    op.create_table(
+        "street_segments",
+        sa.Column("place_id", sa.Integer(), nullable=False),
+        sa.Column("path", sa.Text(), nullable=False),
+        sa.Column("west", sa.Double(), nullable=False),
+        sa.Column("south", sa.Double(), nullable=False),
+        sa.Column("east", sa.Double(), nullable=False),
+        sa.Column("north", sa.Double(), nullable=False),
+    )
+    with op.batch_alter_table("street_segments", schema=None) as batch_op:
+        batch_op.create_index(
+            "ix_street_segments_bounds",
+            [sa.literal_column("box(point(west, south), point(east, north))")],
+            unique=False,
+            postgresql_using="gist",
+        )
 
     op.create_table(
         "used_nonces",
@@ -366,6 +461,45 @@ def upgrade() -> None:
             ["deleted_at"],
             unique=False,
             postgresql_where=sa.text("deleted_at NOTNULL"),
+        )
+
+    op.create_table(
+        "saved_places",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "home",
+                "work",
+                "other",
+                name="savedplacekind",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("label", sa.Text(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_saved_places_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_places")),
+    )
+    with op.batch_alter_table("saved_places", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_saved_places_customer_id"), ["customer_id"], unique=False
+        )
+        batch_op.create_index(
+            "uq_saved_places_home_and_work",
+            ["customer_id", "kind"],
+            unique=True,
+            postgresql_where=sa.text("kind != 'other'"),
         )
 
     op.create_table(
@@ -735,6 +869,13 @@ def downgrade() -> None:
 
     op.drop_table("chat_messages")
     op.drop_table("wallets")
+    with op.batch_alter_table("saved_places", schema=None) as batch_op:
+        batch_op.drop_index(
+            "uq_saved_places_home_and_work", postgresql_where=sa.text("kind != 'other'")
+        )
+        batch_op.drop_index(batch_op.f("ix_saved_places_customer_id"))
+
+    op.drop_table("saved_places")
     with op.batch_alter_table("saved_cards", schema=None) as batch_op:
         batch_op.drop_index(
             "ix_saved_cards_deleted", postgresql_where=sa.text("deleted_at NOTNULL")
@@ -776,9 +917,42 @@ def downgrade() -> None:
     op.drop_table("auth_tokens")
     op.drop_table("vehicle_types")
     op.drop_table("used_nonces")
+    with op.batch_alter_table("street_segments", schema=None) as batch_op:
+        batch_op.drop_index("ix_street_segments_bounds", postgresql_using="gist")
+
+    op.drop_table("street_segments")
+    with op.batch_alter_table("place_search_keys", schema=None) as batch_op:
+        batch_op.drop_index(
+            batch_op.f("ix_place_search_keys_key"), postgresql_include=["place_id", "lat", "lng"]
+        )
+
+    op.drop_table("place_search_keys")
     with op.batch_alter_table("phone_codes", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_phone_codes_phone"))
 
     op.drop_table("phone_codes")
+    with op.batch_alter_table("map_places", schema=None) as batch_op:
+        batch_op.drop_index(
+            "ix_map_places_village_location",
+            postgresql_using="gist",
+            postgresql_where=sa.text("kind IN ('village')"),
+        )
+        batch_op.drop_index(
+            "ix_map_places_district_location",
+            postgresql_using="gist",
+            postgresql_where=sa.text("kind IN ('district')"),
+        )
+        batch_op.drop_index(
+            "ix_map_places_city_location",
+            postgresql_using="gist",
+            postgresql_where=sa.text("kind IN ('city')"),
+        )
+        batch_op.drop_index(
+            "ix_map_places_building_location",
+            postgresql_using="gist",
+            postgresql_where=sa.text("kind IN ('landmark', 'point_of_interest', 'address')"),
+        )
+
+    op.drop_table("map_places")
     op.drop_table("auth_users")
     op.drop_table("apple_revocations")

@@ -122,6 +122,23 @@ const injectedRtkApi = api.injectEndpoints({
     getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
       query: (queryArg) => ({ url: `/photos/${queryArg.photoId}` }),
     }),
+    reverseGeocode: build.query<ReverseGeocodeApiResponse, ReverseGeocodeApiArg>({
+      query: (queryArg) => ({
+        url: `/places/reverse-geocode`,
+        params: {
+          coordinates: queryArg.coordinates,
+        },
+      }),
+    }),
+    searchPlaces: build.query<SearchPlacesApiResponse, SearchPlacesApiArg>({
+      query: (queryArg) => ({
+        url: `/places/search`,
+        params: {
+          q: queryArg.q,
+          proximity: queryArg.proximity,
+        },
+      }),
+    }),
     getQuote: build.mutation<GetQuoteApiResponse, GetQuoteApiArg>({
       query: (queryArg) => ({
         url: `/quotes`,
@@ -136,6 +153,22 @@ const injectedRtkApi = api.injectEndpoints({
           from: queryArg['from'],
           to: queryArg.to,
         },
+      }),
+    }),
+    listSavedPlaces: build.query<ListSavedPlacesApiResponse, ListSavedPlacesApiArg>({
+      query: () => ({ url: `/saved-places` }),
+    }),
+    deleteSavedPlace: build.mutation<DeleteSavedPlaceApiResponse, DeleteSavedPlaceApiArg>({
+      query: (queryArg) => ({
+        url: `/saved-places/${queryArg.placeId}`,
+        method: 'DELETE',
+      }),
+    }),
+    savePlace: build.mutation<SavePlaceApiResponse, SavePlaceApiArg>({
+      query: (queryArg) => ({
+        url: `/saved-places/${queryArg.placeId}`,
+        method: 'PUT',
+        body: queryArg.savedPlaceRequest,
       }),
     }),
     openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
@@ -259,6 +292,15 @@ export type GetPhotoApiResponse = /** status 200 Successful response */ Blob;
 export type GetPhotoApiArg = {
   photoId: string;
 };
+export type ReverseGeocodeApiResponse = /** status 200 Successful response */ PlaceMatch;
+export type ReverseGeocodeApiArg = {
+  coordinates: string;
+};
+export type SearchPlacesApiResponse = /** status 200 Successful response */ PlaceSearchResults;
+export type SearchPlacesApiArg = {
+  q: string;
+  proximity?: string | null;
+};
 export type GetQuoteApiResponse = /** status 200 Successful response */ Quote;
 export type GetQuoteApiArg = {
   quoteRequest: QuoteRequest;
@@ -267,6 +309,17 @@ export type GetRouteApiResponse = /** status 200 Successful response */ Route;
 export type GetRouteApiArg = {
   from: string;
   to: string;
+};
+export type ListSavedPlacesApiResponse = /** status 200 Successful response */ SavedPlaceList;
+export type ListSavedPlacesApiArg = void;
+export type DeleteSavedPlaceApiResponse = unknown;
+export type DeleteSavedPlaceApiArg = {
+  placeId: string;
+};
+export type SavePlaceApiResponse = /** status 200 Successful response */ SavedPlaceEntry;
+export type SavePlaceApiArg = {
+  placeId: string;
+  savedPlaceRequest: SavedPlaceRequest;
 };
 export type OpenSocketApiResponse = unknown;
 export type OpenSocketApiArg = void;
@@ -537,6 +590,29 @@ export type UploadedPhoto = {
 export type PhotoUploadRequest = {
   file: Blob;
 };
+export type PlaceKind =
+  | 'city'
+  | 'village'
+  | 'district'
+  | 'main_road'
+  | 'street'
+  | 'landmark'
+  | 'point_of_interest'
+  | 'address';
+export type PlaceMatch = {
+  area: string | null;
+  insideServiceArea: boolean;
+  kind: PlaceKind | null;
+  label: string;
+  lat: number;
+  lng: number;
+  name: string;
+};
+export type PlaceSearchResults = {
+  items: PlaceMatch[];
+  /** The query is a link that holds no location. */
+  linkUnresolved: boolean;
+};
 export type VehicleQuote = {
   baseFareHalalas: number;
   billedKm: number;
@@ -578,6 +654,27 @@ export type Route = {
   estimated: boolean;
   /** An encoded polyline with precision 5. */
   polyline: string;
+};
+export type SavedPlaceKind = 'home' | 'work' | 'other';
+export type SavedPlaceEntry = {
+  id: string;
+  kind: SavedPlaceKind;
+  label: string;
+  lat: number;
+  lng: number;
+  name: string | null;
+  note: string | null;
+};
+export type SavedPlaceList = {
+  items: SavedPlaceEntry[];
+};
+export type SavedPlaceRequest = {
+  kind: SavedPlaceKind;
+  label: string;
+  lat: number;
+  lng: number;
+  name?: string | null;
+  note?: string | null;
 };
 export type MessagesReadEvent = {
   messageIds: string[];

@@ -1,0 +1,1 @@
+"""Loads an OpenStreetMap extract into PostgreSQL."""

@@ -1,0 +1,1 @@
+"""Finds places by a typed name or a pasted location."""

@@ -1,0 +1,50 @@
+import pytest
+
+from humula.places.importing import service
+from tests.support.maps import name_tags, run_import
+
+pytestmark = pytest.mark.usefixtures("small_map")
+
+ABHA = [(name_tags("Abha", "أبها", place="city"), (18.21, 42.50))]
+
+
+def test_import_replaces_the_previous_places(import_features, search):
+    import_features(ABHA)
+
+    assert (search("Abha"), search("Jeddah")) == (["Abha"], [])
+
+
+def test_search_reads_the_previous_places_during_an_import(import_features, search, monkeypatch):
+    labels_during_import = []
+    monkeypatch.setattr(
+        service, "_insert_search_keys", lambda *_: labels_during_import.extend(search("Jeddah"))
+    )
+
+    import_features(ABHA)
+
+    assert labels_during_import == ["Jeddah"]
+
+
+def test_corrupt_file_keeps_the_previous_places(tmp_path, search):
+    path = tmp_path / "corrupt.osm.pbf"
+    path.write_bytes(b"not a map")
+
+    result = run_import(path)
+
+    assert "Cannot import" in result.output
+    assert search("Jeddah") == ["Jeddah"]
+
+
+def test_extract_without_places_keeps_the_previous_places(import_features, search):
+    result = import_features([({"highway": "residential"}, (24.7, 46.6), (24.8, 46.6))])
+
+    assert "no named places" in result.output
+    assert search("Jeddah") == ["Jeddah"]
+
+
+def test_distant_streets_of_one_name_stay_separate(import_features, search):
+    tags = name_tags("Ibn Sina", "ابن سينا", highway="residential")
+
+    import_features([(tags, (24.7, 46.6), (24.701, 46.6)), (tags, (24.8, 46.7), (24.801, 46.7))])
+
+    assert search("Ibn Sina") == ["Ibn Sina", "Ibn Sina"]
