@@ -42,6 +42,7 @@ BLUEPRINT_MODULES = (
     "humula.places.commands",
     "humula.pricing.routes",
     "humula.orders.routes",
+    "humula.orders.commands",
 )
 
 # Importing each registers its socket handlers, signal receivers or tasks.
@@ -52,10 +53,13 @@ HANDLER_MODULES = (
     "humula.customers.sockets",
     "humula.drivers.sockets",
     "humula.photos.tasks",
-    "humula.orders.transitions",
+    "humula.orders.tasks",
+    "humula.orders.payment_results",
 )
 
 PERIODIC_TASK_INTERVALS: dict[str, timedelta] = {
+    "humula.orders.tasks.expire_overdue_searches": timedelta(seconds=2),
+    "humula.orders.tasks.abandon_unpaid_orders": timedelta(minutes=1),
     "humula.payments.settlement.settle_open_payments": timedelta(seconds=15),
     "humula.payments.cards.purge_deleted_cards": timedelta(minutes=5),
     "humula.notifications.alerts.send_due_alerts": timedelta(seconds=5),

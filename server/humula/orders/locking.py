@@ -9,6 +9,7 @@ from uuid import UUID
 from humula.core.database import db, lock_row
 from humula.core.errors import NotFoundError
 from humula.customers.models import Customer
+from humula.orders.access import get_customer_order
 from humula.orders.models import Order
 
 
@@ -18,3 +19,7 @@ def lock_order(order_id: UUID) -> Order:
         raise NotFoundError
     lock_row(Customer, order.customer_id)
     return lock_row(Order, order_id)
+
+
+def lock_customer_order(customer_id: UUID, order_id: UUID) -> Order:
+    return lock_order(get_customer_order(customer_id, order_id).id)

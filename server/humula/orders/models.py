@@ -8,17 +8,22 @@ from sqlalchemy import (
     ForeignKey,
     Index,
     Text,
-    Uuid,
+    UniqueConstraint,
     column,
 )
-from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from humula.core.database import Base, CreationTime, UuidPrimaryKey
 from humula.core.geo import Place
 from humula.customers.models import Customer
 from humula.drivers.models import Driver
-from humula.orders.status import CUSTOMER_ACTIVE_STATUSES, DRIVER_ACTIVE_STATUSES, OrderStatus
+from humula.orders.status import (
+    CUSTOMER_ACTIVE_STATUSES,
+    DRIVER_ACTIVE_STATUSES,
+    UNDELIVERED_STATUSES,
+    OrderStatus,
+)
 from humula.vehicles.models import VehicleCode, VehicleType
 
 
@@ -40,6 +45,17 @@ class Order(Base):
     __tablename__ = "orders"
     __table_args__ = (
         Index(None, "customer_id", "created_at", "id"),
+        UniqueConstraint("customer_id", "idempotency_key"),
+        Index(
+            "ix_orders_pending_payment",
+            "created_at",
+            postgresql_where=column("status", Text) == OrderStatus.PENDING_PAYMENT,
+        ),
+        Index(
+            "ix_orders_search_deadline",
+            "search_expires_at",
+            postgresql_where=column("status", Text) == OrderStatus.SEARCHING,
+        ),
         Index(
             "uq_orders_active_customer",
             "customer_id",
@@ -73,6 +89,9 @@ class Order(Base):
     status: Mapped[OrderStatus] = mapped_column(default=OrderStatus.PENDING_PAYMENT)
     # Increases with each change that the customer is told of, so the app can drop older events.
     version: Mapped[int] = mapped_column(default=0)
+    # The key and the body of the request that created the order. Erased with the account.
+    idempotency_key: Mapped[str | None]
+    request_hash: Mapped[str | None]
 
     pickup_lat: Mapped[float]
     pickup_lng: Mapped[float]
@@ -89,7 +108,6 @@ class Order(Base):
 
     item_description: Mapped[str | None]
     item_counts: Mapped[dict[str, int]] = mapped_column(JSONB, default=dict)
-    photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid), default=list)
     loader_count: Mapped[int] = mapped_column(default=0)
     delivery_code: Mapped[str | None]
     delivery_code_attempt_count: Mapped[int] = mapped_column(default=0)
@@ -104,6 +122,8 @@ class Order(Base):
     total_halalas: Mapped[int]
     payment_method: Mapped[PaymentMethod]
     payment_status: Mapped[OrderPaymentStatus] = mapped_column(default=OrderPaymentStatus.PENDING)
+    # The hold that pays for the order. No foreign key, because `payments` refers to this table.
+    payment_id: Mapped[UUID | None]
     card_brand: Mapped[str | None]
     card_last4: Mapped[str | None]
     cancel_reason: Mapped[str | None]
@@ -121,7 +141,7 @@ class Order(Base):
     @property
     def refunded_halalas(self) -> int:
         """The amount released or refunded: all but the fee of an order that was not delivered."""
-        if self.status in (OrderStatus.CANCELLED, OrderStatus.EXPIRED):
+        if self.status in UNDELIVERED_STATUSES:
             return self.total_halalas - self.cancel_fee_halalas
         return 0
 

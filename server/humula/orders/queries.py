@@ -1,4 +1,4 @@
-"""A customer's orders as the app shows them. Each function runs one indexed query."""
+"""A customer's orders as the app shows them. Each read is at most two indexed queries."""
 
 from datetime import datetime
 from uuid import UUID
@@ -16,11 +16,12 @@ from humula.orders.schemas import (
     CancellationTerms,
     OrderDetail,
     OrderPage,
-    OrderRoute,
     OrderSummary,
 )
 from humula.orders.status import CUSTOMER_ACTIVE_STATUSES, INTERNAL_STATUSES
+from humula.photos.service import list_photo_ids
 from humula.pricing.schemas import Price
+from humula.routing.schemas import Route
 
 _CUSTOMER_ORDERS = (
     select(Order)
@@ -61,13 +62,14 @@ def get_order_detail(customer_id: UUID, order_id: UUID) -> OrderDetail:
 def build_order_detail(order: Order) -> OrderDetail:
     now = get_current_time()
     derived_fields = {
-        "route": OrderRoute(
+        "route": Route(
             distance_meters=order.distance_meters,
             duration_seconds=order.duration_seconds,
             polyline=order.polyline,
             estimated=order.distance_estimated,
         ),
         "price": Price.model_validate(order),
+        "photo_ids": list_photo_ids(order.id),
         "cancellation": _build_cancellation_terms(order, now),
         "server_time": now,
     }

@@ -1,12 +1,53 @@
 from datetime import datetime
+from typing import Annotated, Literal
 from uuid import UUID
 
+from pydantic import Field
+
 from humula.core.geo import Place
-from humula.core.schemas import Schema
+from humula.core.schemas import Schema, Text
 from humula.orders.models import OrderPaymentStatus, PaymentMethod
 from humula.orders.status import OrderStatus
-from humula.pricing.schemas import Price
+from humula.payments.schemas import PaymentResult, PaymentSource
+from humula.pricing.schemas import ItemCounts, LoaderCount, Price
+from humula.routing.schemas import Route
 from humula.vehicles.models import VehicleCode
+
+MAX_ITEM_PHOTO_COUNT = 3
+
+ExpectedAmount = Annotated[int, Field(ge=0, le=1_000_000_000)]
+
+
+class OrderRequest(Schema):
+    pickup: Place
+    dropoff: Place
+    vehicle_code: VehicleCode
+    payment_method: PaymentMethod
+    expected_total_halalas: ExpectedAmount = Field(description="The total that the customer saw.")
+    item_description: Annotated[Text, Field(max_length=500)] | None = None
+    item_counts: ItemCounts = Field(default_factory=dict)
+    photo_ids: list[UUID] = Field(default_factory=list, max_length=MAX_ITEM_PHOTO_COUNT)
+    loader_count: LoaderCount = 0
+    delivery_code_required: bool = False
+
+
+class CancellationRequest(Schema):
+    expected_fee_halalas: ExpectedAmount = Field(description="The fee that the customer saw.")
+    reason: Annotated[Text, Field(max_length=200)] | None = None
+
+
+class OrderReference(Schema):
+    order_id: UUID
+
+
+class WalletSource(Schema):
+    """Only for a delivered order whose capture was refused."""
+
+    type: Literal["wallet"]
+
+
+class AuthorizationRequest(OrderReference):
+    source: PaymentSource | WalletSource
 
 
 class OrderSummary(Schema):
@@ -29,13 +70,6 @@ class OrderSummary(Schema):
 class OrderPage(Schema):
     items: list[OrderSummary]
     next_cursor: str | None
-
-
-class OrderRoute(Schema):
-    distance_meters: int
-    duration_seconds: int
-    polyline: str
-    estimated: bool
 
 
 class OrderDriver(Schema):
@@ -64,7 +98,7 @@ class CancellationTerms(Schema):
 class OrderDetail(OrderSummary):
     """`cancellation` is null when the customer cannot cancel. Deadlines go by `server_time`."""
 
-    route: OrderRoute
+    route: Route
     price: Price
     payment_method: PaymentMethod
     card_brand: str | None
@@ -84,3 +118,8 @@ class OrderDetail(OrderSummary):
 
 class ActiveOrder(Schema):
     order: OrderDetail | None
+
+
+class AuthorizationResult(Schema):
+    order: OrderDetail
+    payment: PaymentResult | None = Field(description="Null when the wallet paid.")

@@ -313,6 +313,8 @@ def upgrade() -> None:
             nullable=False,
         ),
         sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("request_hash", sa.Text(), nullable=True),
         sa.Column("pickup_lat", sa.Double(), nullable=False),
         sa.Column("pickup_lng", sa.Double(), nullable=False),
         sa.Column("pickup_label", sa.Text(), nullable=False),
@@ -327,7 +329,6 @@ def upgrade() -> None:
         sa.Column("polyline", sa.Text(), nullable=False),
         sa.Column("item_description", sa.Text(), nullable=True),
         sa.Column("item_counts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("photo_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("loader_count", sa.Integer(), nullable=False),
         sa.Column("delivery_code", sa.Text(), nullable=True),
         sa.Column("delivery_code_attempt_count", sa.Integer(), nullable=False),
@@ -367,6 +368,7 @@ def upgrade() -> None:
             ),
             nullable=False,
         ),
+        sa.Column("payment_id", sa.Uuid(), nullable=True),
         sa.Column("card_brand", sa.Text(), nullable=True),
         sa.Column("card_last4", sa.Text(), nullable=True),
         sa.Column("cancel_reason", sa.Text(), nullable=True),
@@ -395,6 +397,9 @@ def upgrade() -> None:
             ["vehicle_code"], ["vehicle_types.code"], name=op.f("fk_orders_vehicle_code")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_orders")),
+        sa.UniqueConstraint(
+            "customer_id", "idempotency_key", name=op.f("uq_orders_customer_id_idempotency_key")
+        ),
     )
     with op.batch_alter_table("orders", schema=None) as batch_op:
         batch_op.create_index(
@@ -403,6 +408,18 @@ def upgrade() -> None:
             unique=False,
         )
         batch_op.create_index(batch_op.f("ix_orders_driver_id"), ["driver_id"], unique=False)
+        batch_op.create_index(
+            "ix_orders_pending_payment",
+            ["created_at"],
+            unique=False,
+            postgresql_where=sa.text("status = 'pending_payment'"),
+        )
+        batch_op.create_index(
+            "ix_orders_search_deadline",
+            ["search_expires_at"],
+            unique=False,
+            postgresql_where=sa.text("status = 'searching'"),
+        )
         batch_op.create_index(
             "uq_orders_active_customer",
             ["customer_id"],
@@ -899,6 +916,12 @@ def downgrade() -> None:
             postgresql_where=sa.text(
                 "status IN ('searching', 'assigned', 'arrived_pickup', 'loading', 'in_transit', 'delivered')"
             ),
+        )
+        batch_op.drop_index(
+            "ix_orders_search_deadline", postgresql_where=sa.text("status = 'searching'")
+        )
+        batch_op.drop_index(
+            "ix_orders_pending_payment", postgresql_where=sa.text("status = 'pending_payment'")
         )
         batch_op.drop_index(batch_op.f("ix_orders_driver_id"))
         batch_op.drop_index(batch_op.f("ix_orders_customer_id_created_at_id"))

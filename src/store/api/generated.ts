@@ -94,11 +94,28 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    createOrder: build.mutation<CreateOrderApiResponse, CreateOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders`,
+        method: 'POST',
+        body: queryArg.orderRequest,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
     getActiveOrder: build.query<GetActiveOrderApiResponse, GetActiveOrderApiArg>({
       query: () => ({ url: `/orders/active` }),
     }),
     getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
       query: (queryArg) => ({ url: `/orders/${queryArg.orderId}` }),
+    }),
+    cancelOrder: build.mutation<CancelOrderApiResponse, CancelOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.orderId}/cancel`,
+        method: 'POST',
+        body: queryArg.cancellationRequest,
+      }),
     }),
     listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
       query: (queryArg) => ({
@@ -107,6 +124,30 @@ const injectedRtkApi = api.injectEndpoints({
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
+      }),
+    }),
+    authorizePayment: build.mutation<AuthorizePaymentApiResponse, AuthorizePaymentApiArg>({
+      query: (queryArg) => ({
+        url: `/payments/authorize`,
+        method: 'POST',
+        body: queryArg.authorizationRequest,
+        headers: {
+          'Idempotency-Key': queryArg['Idempotency-Key'],
+        },
+      }),
+    }),
+    capturePayment: build.mutation<CapturePaymentApiResponse, CapturePaymentApiArg>({
+      query: (queryArg) => ({
+        url: `/payments/capture`,
+        method: 'POST',
+        body: queryArg.orderReference,
+      }),
+    }),
+    releasePayment: build.mutation<ReleasePaymentApiResponse, ReleasePaymentApiArg>({
+      query: (queryArg) => ({
+        url: `/payments/release`,
+        method: 'POST',
+        body: queryArg.orderReference,
       }),
     }),
     getPayment: build.query<GetPaymentApiResponse, GetPaymentApiArg>({
@@ -268,17 +309,40 @@ export type ListOrdersApiArg = {
   cursor?: string | null;
   limit?: number;
 };
+export type CreateOrderApiResponse = /** status 201 Successful response */ OrderDetail;
+export type CreateOrderApiArg = {
+  'Idempotency-Key': string;
+  orderRequest: OrderRequest;
+};
 export type GetActiveOrderApiResponse = /** status 200 Successful response */ ActiveOrder;
 export type GetActiveOrderApiArg = void;
 export type GetOrderApiResponse = /** status 200 Successful response */ OrderDetail;
 export type GetOrderApiArg = {
   orderId: string;
 };
+export type CancelOrderApiResponse = /** status 200 Successful response */ OrderDetail;
+export type CancelOrderApiArg = {
+  orderId: string;
+  cancellationRequest: CancellationRequest;
+};
 export type ListMessagesApiResponse = /** status 200 Successful response */ MessagePage;
 export type ListMessagesApiArg = {
   orderId: string;
   cursor?: string | null;
   limit?: number;
+};
+export type AuthorizePaymentApiResponse = /** status 200 Successful response */ AuthorizationResult;
+export type AuthorizePaymentApiArg = {
+  'Idempotency-Key': string;
+  authorizationRequest: AuthorizationRequest;
+};
+export type CapturePaymentApiResponse = /** status 200 Successful response */ OrderDetail;
+export type CapturePaymentApiArg = {
+  orderReference: OrderReference;
+};
+export type ReleasePaymentApiResponse = /** status 200 Successful response */ OrderDetail;
+export type ReleasePaymentApiArg = {
+  orderReference: OrderReference;
 };
 export type GetPaymentApiResponse = /** status 200 Successful response */ PaymentResult;
 export type GetPaymentApiArg = {
@@ -505,10 +569,12 @@ export type Price = {
   totalHalalas: number;
   vatHalalas: number;
 };
-export type OrderRoute = {
+export type Route = {
   distanceMeters: number;
   durationSeconds: number;
+  /** Routing failed, so this is the straight line × 1.3. */
   estimated: boolean;
+  /** An encoded polyline with precision 5. */
   polyline: string;
 };
 export type TimelineEntry = {
@@ -540,7 +606,7 @@ export type OrderDetail = {
   pickup: Place;
   price: Price;
   refundedHalalas: number;
-  route: OrderRoute;
+  route: Route;
   searchExpiresAt: string | null;
   serverTime: string;
   status: OrderStatus;
@@ -549,8 +615,28 @@ export type OrderDetail = {
   vehicleCode: VehicleCode;
   version: number;
 };
+export type OrderRequest = {
+  deliveryCodeRequired?: boolean;
+  dropoff: Place;
+  /** The total that the customer saw. */
+  expectedTotalHalalas: number;
+  itemCounts?: {
+    [key: string]: number;
+  };
+  itemDescription?: string | null;
+  loaderCount?: number;
+  paymentMethod: PaymentMethod;
+  photoIds?: string[];
+  pickup: Place;
+  vehicleCode: VehicleCode;
+};
 export type ActiveOrder = {
   order: OrderDetail | null;
+};
+export type CancellationRequest = {
+  /** The fee that the customer saw. */
+  expectedFeeHalalas: number;
+  reason?: string | null;
 };
 export type ChatRole = 'customer' | 'driver';
 export type Message = {
@@ -583,6 +669,34 @@ export type PaymentResult = {
   id: string;
   status: PaymentStatus;
   verificationUrl: string | null;
+};
+export type AuthorizationResult = {
+  order: OrderDetail;
+  /** Null when the wallet paid. */
+  payment: PaymentResult | null;
+};
+export type NewCardSource = {
+  save?: boolean;
+  token: string;
+  type: 'new_card';
+};
+export type SavedCardSource = {
+  cardId: string;
+  type: 'saved_card';
+};
+export type ApplePaySource = {
+  paymentData: string;
+  type: 'apple_pay';
+};
+export type WalletSource = {
+  type: 'wallet';
+};
+export type AuthorizationRequest = {
+  orderId: string;
+  source: NewCardSource | SavedCardSource | ApplePaySource | WalletSource;
+};
+export type OrderReference = {
+  orderId: string;
 };
 export type UploadedPhoto = {
   id: string;
@@ -646,14 +760,6 @@ export type QuoteRequest = {
   dropoff: Coordinates;
   loaderCount?: number;
   pickup: Coordinates;
-};
-export type Route = {
-  distanceMeters: number;
-  durationSeconds: number;
-  /** Routing failed, so this is the straight line × 1.3. */
-  estimated: boolean;
-  /** An encoded polyline with precision 5. */
-  polyline: string;
 };
 export type SavedPlaceKind = 'home' | 'work' | 'other';
 export type SavedPlaceEntry = {
@@ -748,19 +854,6 @@ export type TopUpResult = {
   payment: PaymentResult;
   /** An earlier request with this key started the top-up. */
   repeated: boolean;
-};
-export type NewCardSource = {
-  save?: boolean;
-  token: string;
-  type: 'new_card';
-};
-export type SavedCardSource = {
-  cardId: string;
-  type: 'saved_card';
-};
-export type ApplePaySource = {
-  paymentData: string;
-  type: 'apple_pay';
 };
 export type TopUpRequest = {
   amountHalalas: number;
