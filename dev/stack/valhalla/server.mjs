@@ -10,6 +10,9 @@ import { Actor } from '@valhallajs/valhallajs';
 
 import { prepareTiles } from './tiles.mjs';
 
+// Longer than the client's 5 s, so that it never reuses a connection that is closing.
+const KEEP_ALIVE_TIMEOUT_MS = 60_000;
+
 const ACTOR_METHODS_BY_PATH = new Map([
   ['/route', 'route'],
   ['/sources_to_targets', 'matrix'],
@@ -57,7 +60,7 @@ function buildError(statusCode, errorCode, message) {
   };
 }
 
-createServer(async (request, response) => {
+createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, async (request, response) => {
   const { statusCode, payload } = await handleRequest(request).catch(convertException);
   response.writeHead(statusCode, { 'Content-Type': 'application/json;charset=utf-8' });
   response.end(JSON.stringify(payload));
