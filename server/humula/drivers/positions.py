@@ -20,7 +20,7 @@ from humula.vehicles.models import VehicleCode
 
 FRESH_POSITION_AGE = timedelta(seconds=60)
 # The index may still hold drivers who fell silent or took an order moments ago.
-EXTRA_CANDIDATE_COUNT = 50
+EXTRA_CANDIDATE_COUNT = 4
 # Redis refuses to index a point nearer to a pole.
 MAX_INDEXED_LATITUDE = 85
 
