@@ -41,9 +41,8 @@ class TokenIssuer:
             return {"id_token": self.sign_claims(claims)}
         code = token_urlsafe()
         self.unused_codes.add(code)
-        claims["c_hash"] = (
-            urlsafe_b64encode(sha256(code.encode()).digest()[:16]).decode().rstrip("=")
-        )
+        half_hash = sha256(code.encode()).digest()[:16]
+        claims["c_hash"] = urlsafe_b64encode(half_hash).decode().rstrip("=")
         return {"id_token": self.sign_claims(claims), "code": code}
 
     def sign_claims(self, claims: dict[str, Any]) -> str:
