@@ -33,6 +33,7 @@ BLUEPRINT_MODULES = (
     "humula.chat.routes",
     "humula.notifications.routes",
     "humula.customers.routes",
+    "humula.deletion.routes",
     "humula.drivers.commands",
     "humula.routing.routes",
     "humula.payments.routes",

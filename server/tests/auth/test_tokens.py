@@ -1,7 +1,6 @@
 import json
 import subprocess
 import sys
-from threading import Event
 from uuid import uuid4
 
 import jwt
@@ -48,12 +47,6 @@ def invalid_token(request, token, clock, sign_out):
     return token
 
 
-def watch_disconnect(socket):
-    disconnected = Event()
-    socket.client.on("disconnect", lambda _reason: disconnected.set())
-    return disconnected
-
-
 def send_handshake(server_url, token):
     """Return the server's answer, which the Socket.IO client does not expose after a refusal."""
     url = f"{server_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket"
@@ -84,15 +77,15 @@ def test_use_renews_the_token(client, clock):
 
 
 def test_sign_out_closes_the_socket(connect_socket, token, sign_out):
-    disconnected = watch_disconnect(connect_socket(token))
+    socket = connect_socket(token)
 
     sign_out(token)
 
-    assert disconnected.wait(EVENT_TIMEOUT_SECONDS)
+    assert socket.wait_for_disconnect()
 
 
 def test_sign_out_in_another_process_closes_the_socket(connect_socket, token):
-    disconnected = watch_disconnect(connect_socket(token))
+    socket = connect_socket(token)
     script = (
         "import sys; from humula.wsgi import app;"
         "app.test_client().post('/auth/sign-out', headers={'Authorization': sys.argv[1]})"
@@ -100,7 +93,7 @@ def test_sign_out_in_another_process_closes_the_socket(connect_socket, token):
 
     subprocess.run([sys.executable, "-c", script, f"Bearer {token}"], check=True)
 
-    assert disconnected.wait(EVENT_TIMEOUT_SECONDS)
+    assert socket.wait_for_disconnect()
 
 
 def test_sign_out_keeps_other_phones_signed_in(client, token, sign_out):

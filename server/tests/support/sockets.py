@@ -1,5 +1,6 @@
 from collections import defaultdict
 from queue import Queue
+from threading import Event
 
 import socketio
 
@@ -14,6 +15,8 @@ class SocketClient:
         self.events = defaultdict(Queue)
         self.client = socketio.Client(reconnection=False)
         self.client.on("*", lambda name, payload: self.events[name].put(payload), namespace)
+        self.disconnected = Event()
+        self.client.on("disconnect", lambda _reason: self.disconnected.set(), namespace)
         self.client.connect(
             url,
             auth={"token": token},
@@ -29,6 +32,9 @@ class SocketClient:
 
     def receive_event(self, name):
         return self.events[name].get(timeout=EVENT_TIMEOUT_SECONDS)
+
+    def wait_for_disconnect(self):
+        return self.disconnected.wait(EVENT_TIMEOUT_SECONDS)
 
     def disconnect(self):
         # `client.disconnect()` waits 3 s for a close frame that its reader thread has consumed.

@@ -58,6 +58,9 @@ const injectedRtkApi = api.injectEndpoints({
     getItemCatalog: build.query<GetItemCatalogApiResponse, GetItemCatalogApiArg>({
       query: () => ({ url: `/item-catalog` }),
     }),
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      query: () => ({ url: `/me`, method: 'DELETE' }),
+    }),
     getProfile: build.query<GetProfileApiResponse, GetProfileApiArg>({
       query: () => ({ url: `/me` }),
     }),
@@ -67,6 +70,9 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'PUT',
         body: queryArg.profileRequest,
       }),
+    }),
+    getDeletionBlockers: build.query<GetDeletionBlockersApiResponse, GetDeletionBlockersApiArg>({
+      query: () => ({ url: `/me/deletion-blockers` }),
     }),
     reportNotificationPermission: build.mutation<
       ReportNotificationPermissionApiResponse,
@@ -289,12 +295,16 @@ export type DeleteCardApiArg = {
 };
 export type GetItemCatalogApiResponse = /** status 200 Successful response */ ItemCatalog;
 export type GetItemCatalogApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = void;
 export type GetProfileApiResponse = /** status 200 Successful response */ Profile;
 export type GetProfileApiArg = void;
 export type SaveProfileApiResponse = /** status 200 Successful response */ Profile;
 export type SaveProfileApiArg = {
   profileRequest: ProfileRequest;
 };
+export type GetDeletionBlockersApiResponse = /** status 200 Successful response */ DeletionBlockers;
+export type GetDeletionBlockersApiArg = void;
 export type ReportNotificationPermissionApiResponse =
   /** status 200 Successful response */ NotificationPermissionReport;
 export type ReportNotificationPermissionApiArg = {
@@ -498,6 +508,12 @@ export type ProfileRequest = {
   fullName: string;
   language: Language;
   pushEnabled?: boolean | null;
+};
+export type DeletionBlockers = {
+  activeOrderId: string | null;
+  balanceHalalas: number;
+  hasPendingRefund: boolean;
+  hasPendingTopUp: boolean;
 };
 export type NotificationPermissionReport = {
   granted: boolean;
