@@ -38,6 +38,7 @@ BLUEPRINT_MODULES = (
     "humula.routing.routes",
     "humula.payments.routes",
     "humula.wallet.routes",
+    "humula.wallet.commands",
     "humula.photos.routes",
     "humula.places.routes",
     "humula.places.commands",

@@ -2,7 +2,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from humula.core.database import Base, CreationTime, UuidPrimaryKey
 from humula.customers.models import Customer
@@ -72,3 +72,5 @@ class WalletTransaction(Base):
     created_at: Mapped[CreationTime]
 
     payment: Mapped[Payment | None] = relationship()
+    # The vehicle of the order, loaded only for the customer's list.
+    vehicle_code: Mapped[str | None] = query_expression()

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import exists, select
 
 from humula.core.database import db, lock_row
 from humula.customers.models import Customer
@@ -12,7 +12,7 @@ from humula.payments.models import Payment, PaymentStatus, RefundStatus
 from humula.payments.service import request_refund
 from humula.payments.settlement import settle_payment
 from humula.payments.transitions import refund_status_changed
-from humula.wallet.models import TransactionType
+from humula.wallet.models import TransactionType, WalletTransaction
 from humula.wallet.service import get_balance, post_transaction
 
 # Bounds the duration of the request; jobs send the other refunds.
@@ -41,13 +41,20 @@ def refund_balance(customer_id: UUID) -> BalanceRefund:
     )
 
 
-def record_manual_payout(customer_id: UUID, amount_halalas: int, reference: str) -> None:
-    """Debit an amount that support has paid out by other means, such as a bank transfer."""
+def record_manual_payout(customer_id: UUID, amount_halalas: int, reference: str) -> bool:
+    """Debit what support paid out by other means. Return False if `reference` is repeated."""
     lock_row(Customer, customer_id)
+    is_repeated = exists().where(
+        WalletTransaction.customer_id == customer_id,
+        WalletTransaction.manual_reference == reference,
+    )
+    if db.session.scalar(select(is_repeated)):
+        return False
     post_transaction(
         customer_id, TransactionType.REFUND, -amount_halalas, manual_reference=reference
     )
     db.session.commit()
+    return True
 
 
 def _debit_refundable_balance(customer_id: UUID) -> list[Payment]:

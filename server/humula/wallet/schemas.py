@@ -8,6 +8,7 @@ from humula.core.schemas import Schema
 from humula.payments.failures import translate_failure
 from humula.payments.models import SourceType
 from humula.payments.schemas import PaymentResult, PaymentSource
+from humula.vehicles.models import VehicleCode
 from humula.wallet.models import TransactionStatus, TransactionType, WalletTransaction
 
 
@@ -36,6 +37,7 @@ class WalletEntry(Schema):
     status: TransactionStatus
     amount_halalas: int
     order_id: UUID | None
+    vehicle_code: VehicleCode | None
     created_at: datetime
     source_type: SourceType | None
     card_brand: str | None
@@ -51,6 +53,7 @@ class WalletEntry(Schema):
             status=transaction.status,
             amount_halalas=transaction.amount_halalas,
             order_id=transaction.order_id,
+            vehicle_code=transaction.vehicle_code,
             created_at=transaction.created_at,
             source_type=payment.source_type if payment else None,
             card_brand=payment.card_brand if payment else None,

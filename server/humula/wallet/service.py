@@ -2,9 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, func, literal, select, update
+from sqlalchemy import ColumnElement, column, exists, func, literal, select, table, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import joinedload
+from sqlalchemy.orm import joinedload, with_expression
 
 from humula.core.database import db
 from humula.core.pagination import PageQuery, fetch_page
@@ -13,6 +13,24 @@ from humula.payments.models import Payment, RefundStatus
 from humula.wallet.errors import InsufficientBalanceError
 from humula.wallet.events import WalletUpdatedEvent
 from humula.wallet.models import TransactionStatus, TransactionType, Wallet, WalletTransaction
+
+_orders = table("orders", column("id"), column("vehicle_code"))
+
+_SELECT_ENTRIES = select(WalletTransaction).options(
+    joinedload(WalletTransaction.payment).load_only(
+        Payment.source_type,
+        Payment.card_brand,
+        Payment.card_last4,
+        Payment.failure_code,
+        Payment.failure_message,
+    ),
+    with_expression(
+        WalletTransaction.vehicle_code,
+        select(_orders.c.vehicle_code)
+        .where(_orders.c.id == WalletTransaction.order_id)
+        .scalar_subquery(),
+    ),
+)
 
 
 def get_balance(customer_id: UUID) -> int:
@@ -42,11 +60,7 @@ def has_pending_refund(customer_id: UUID) -> bool:
 def list_transactions(
     customer_id: UUID, query: PageQuery
 ) -> tuple[list[WalletTransaction], str | None]:
-    statement = (
-        select(WalletTransaction)
-        .where(WalletTransaction.customer_id == customer_id)
-        .options(joinedload(WalletTransaction.payment))
-    )
+    statement = _SELECT_ENTRIES.where(WalletTransaction.customer_id == customer_id)
     return fetch_page(statement, WalletTransaction.created_at, WalletTransaction.id, query)
 
 

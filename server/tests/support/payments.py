@@ -1,7 +1,7 @@
 """The fake payment provider on loopback, and helpers that pay through it.
 
 Its webhooks are held until `deliver_webhooks`. No Celery worker runs in these tests, so a test
-calls `settle_open_payments()` in place of the queued jobs.
+calls `run_settlement` in place of the queued jobs.
 """
 
 from threading import Thread
@@ -11,7 +11,12 @@ import pytest
 from flask import current_app
 from werkzeug.serving import make_server
 
+from humula.core.database import db, lock_row
 from humula.core.settings import get_settings, load_settings
+from humula.customers.models import Customer
+from humula.payments.schemas import NewCardSource
+from humula.payments.service import create_payment, submit_payment
+from humula.payments.settlement import settle_open_payments
 from humula.wallet.schemas import TopUpRequest
 from humula.wallet.top_ups import top_up_wallet
 from test.fake_payments import cards
@@ -80,3 +85,29 @@ def post_webhook(payment_id):
 def deliver_webhooks(provider):
     for payment_id in provider.webhooks.take_held_payment_ids():
         post_webhook(payment_id)
+
+
+def start_order_payment(provider, order, number=cards.APPROVED_VISA):
+    """Submit a payment of the order's total, without the checks of the orders package."""
+    source = NewCardSource.model_validate(build_card_source(provider, number))
+    lock_row(Customer, order.customer_id)
+    payment = create_payment(order.customer_id, str(uuid4()), order.total_halalas, source, order.id)
+    submit_payment(payment, source)
+    return payment
+
+
+def get_provider_payment(provider, payment):
+    return provider.ledger.payments[str(payment.id)]
+
+
+def read_wallet(client):
+    """Return the balance and the status of each transaction, newest first."""
+    entries = client.get("/wallet/transactions").json["items"]
+    return client.get("/wallet").json["balanceHalalas"], [entry["status"] for entry in entries]
+
+
+def run_settlement():
+    """Commit, and run the periodic task, which has a session of its own."""
+    db.session.commit()
+    settle_open_payments()
+    db.session.expire_all()

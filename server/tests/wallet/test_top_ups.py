@@ -9,13 +9,8 @@ from tests.support.payments import (
     deliver_webhooks,
     fund_wallet,
     post_top_up,
+    read_wallet,
 )
-
-
-def read_wallet(client):
-    """Return the balance and the status of each transaction, newest first."""
-    entries = client.get("/wallet/transactions").json["items"]
-    return client.get("/wallet").json["balanceHalalas"], [entry["status"] for entry in entries]
 
 
 def start_verified_top_up(client, provider, number=cards.THREE_D_SECURE, amount_halalas=10_000):

@@ -889,6 +889,7 @@ export type WalletEntry = {
   sourceType: SourceType | null;
   status: TransactionStatus;
   type: TransactionType;
+  vehicleCode: VehicleCode | null;
 };
 export type WalletEntryPage = {
   items: WalletEntry[];
