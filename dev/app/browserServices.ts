@@ -1,0 +1,23 @@
+import { createSocketService } from '@/services/socket';
+import type { Services } from '@/services/types';
+
+import { browserLayout } from './browserLayout';
+import { browserLocation } from './browserLocation';
+import { browserNetwork } from './browserNetwork';
+import { browserSecureStorage } from './browserSecureStorage';
+import { devConfig } from './config';
+import { previewMap } from './previewMap';
+
+export function createBrowserServices(): Services {
+  const socket = createSocketService(devConfig.apiUrl);
+  return {
+    config: devConfig,
+    haptics: { play: () => undefined },
+    layout: browserLayout,
+    location: browserLocation,
+    map: previewMap,
+    network: browserNetwork,
+    secureStorage: browserSecureStorage,
+    socket,
+  };
+}

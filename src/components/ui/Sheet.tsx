@@ -1,0 +1,127 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type PropsWithChildren, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, radii, spacing } from '@/constants/theme';
+
+import { IconButton } from './IconButton';
+import { PanelHandle } from './Panel';
+import { Text } from './Text';
+
+export type SheetProps = PropsWithChildren<{
+  visible: boolean;
+  /** Called for the close button, a drag down, the backdrop and Android's back button. */
+  onClose: () => void;
+  /** Shown with a close button. */
+  title?: string;
+}>;
+
+/** A modal sheet as tall as its content. It is drawn in the tree, so it follows the direction. */
+export function Sheet({ visible, onClose, title, children }: SheetProps) {
+  const { t } = useTranslation();
+  const modal = useRef<BottomSheetModal>(null);
+  const insets = useSafeAreaInsets();
+  // The sheet grows by the keyboard's height, which is its only keyboard adjustment.
+  const keyboardHeight = useKeyboardState((state) => state.height);
+
+  useEffect(() => {
+    if (!visible) return;
+    const presentedModal = modal.current;
+    presentedModal?.present();
+    return () => {
+      Keyboard.dismiss();
+      presentedModal?.dismiss();
+    };
+  }, [visible]);
+
+  useEffect(() => {
+    if (!visible) return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [visible, onClose]);
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={title ?? null}
+      stackBehavior="push"
+      topInset={insets.top + spacing.lg}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={PanelHandle}
+      onDismiss={() => visible && onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.content,
+            { paddingBottom: Math.max(insets.bottom, keyboardHeight) + spacing.lg },
+          ]}
+        >
+          {title && (
+            <View style={styles.header}>
+              <Text role="heading" variant="title" style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                variant="muted"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </View>
+          )}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={t('common.back')}
+      accessibilityHint={t('common.close')}
+    />
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />;
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopStartRadius: radii.sheet,
+    borderTopEndRadius: radii.sheet,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+});

@@ -1,0 +1,34 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { DimensionValue } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { colors, radii } from '@/constants/theme';
+
+interface SkeletonProps {
+  height: number;
+  width?: DimensionValue;
+  radius?: number;
+}
+
+/** A pulsing block in the shape of content that is loading. */
+export function Skeleton({ height, width = '100%', radius = radii.card }: SkeletonProps) {
+  const { t } = useTranslation();
+  const opacity = useSharedValue(1);
+  // Reanimated skips the animation when the system asks for reduced motion.
+  useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 700 }), -1, true)), [opacity]);
+  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('common.loading')}
+      style={[{ height, width, borderRadius: radius, backgroundColor: colors.muted }, pulse]}
+    />
+  );
+}

@@ -1,0 +1,129 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '@/constants/theme';
+import { useLanguage } from '@/i18n/useLanguage';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  value: string;
+  /** Leaves the label to screen readers, and uses it as the default placeholder. */
+  hideLabel?: boolean;
+  /** `filled` is the grey field for search and chat. */
+  variant?: 'outlined' | 'filled';
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  error?: string;
+  hint?: string;
+  /** Shows the length out of `maxLength`. */
+  showCounter?: boolean;
+  /** For phone numbers, card numbers and amounts, which never mirror. */
+  leftToRight?: boolean;
+  /** The height of a multiline field before it grows. */
+  minHeight?: number;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  variant = 'outlined',
+  icon,
+  leading,
+  trailing,
+  error,
+  hint,
+  showCounter,
+  leftToRight,
+  minHeight = sizes.button - 2,
+  ...inputProps
+}: TextFieldProps) {
+  const [isFocused, setIsFocused] = useState(false);
+  const isLayoutMirrored = useLanguage().direction === 'rtl';
+  const direction = isLayoutMirrored && !leftToRight ? 'rtl' : 'ltr';
+  const note = error ?? hint;
+  return (
+    <View style={styles.container}>
+      {!hideLabel && <Text variant="label">{label}</Text>}
+      <View
+        style={[
+          styles.box,
+          styles[variant],
+          isLayoutMirrored && leftToRight && styles.reversed,
+          isFocused && styles.focused,
+          error !== undefined && styles.invalid,
+        ]}
+      >
+        {icon && <Icon name={icon} size={20} color="textSecondary" />}
+        {leading}
+        <TextInput
+          aria-label={label}
+          placeholder={hideLabel ? label : undefined}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.accent}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          {...inputProps}
+          style={[
+            styles.input,
+            inputProps.multiline && styles.multiline,
+            // Unlike Text, TextInput takes a physical alignment.
+            { minHeight, textAlign: direction === 'rtl' ? 'right' : 'left' },
+            leftToRight && { writingDirection: 'ltr' },
+          ]}
+          onFocus={(event) => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
+        />
+        {showCounter && inputProps.value.length > 0 && (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            style={inputProps.multiline && styles.counter}
+          >
+            {`${inputProps.value.length}/${inputProps.maxLength}`}
+          </Text>
+        )}
+        {trailing}
+      </View>
+      {note && (
+        <Text variant="caption" color={error ? 'error' : 'textSecondary'} aria-live="polite">
+          {note}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.xs },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.input,
+  },
+  outlined: { borderColor: colors.inputBorder, backgroundColor: colors.surface },
+  filled: { borderColor: colors.muted, backgroundColor: colors.muted },
+  reversed: { flexDirection: 'row-reverse' },
+  focused: { borderColor: colors.primary, backgroundColor: colors.surface },
+  invalid: { borderColor: colors.error },
+  input: {
+    flex: 1,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colors.text,
+  },
+  multiline: { maxHeight: 160, paddingVertical: spacing.md, textAlignVertical: 'top' },
+  counter: { alignSelf: 'flex-end', paddingBottom: spacing.sm },
+});

@@ -1,0 +1,24 @@
+import { getRefusal } from '@/features/errors/apiError';
+import { useGetProfileQuery } from '@/store/api/profileApi';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { restoreSession } from '@/store/session';
+
+type SessionStage =
+  | { name: 'restoring' | 'loadingProfile' | 'signedOut' | 'profileSetup' | 'ready' }
+  | { name: 'failed'; error: unknown; retry: () => void };
+
+/** Decides which group of screens the navigator shows. */
+export function useSessionStage(): SessionStage {
+  const dispatch = useAppDispatch();
+  const { restoration, token, ownerId } = useAppSelector((state) => state.session);
+  const { currentData: profile, error, refetch } = useGetProfileQuery(undefined, { skip: !token });
+
+  if (restoration === 'pending') return { name: 'restoring' };
+  if (restoration === 'failed') {
+    return { name: 'failed', error: null, retry: () => void dispatch(restoreSession()) };
+  }
+  if (!token) return { name: 'signedOut' };
+  if (profile && profile.id === ownerId) return { name: 'ready' };
+  if (getRefusal(error)?.code === 'profile_required') return { name: 'profileSetup' };
+  return error ? { name: 'failed', error, retry: refetch } : { name: 'loadingProfile' };
+}

@@ -1,0 +1,53 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect } from 'react';
+
+import { LaunchView } from '@/components/app/LaunchView';
+import { ErrorState, Screen } from '@/components/ui';
+import { colors } from '@/constants/theme';
+import { useSessionStage } from '@/hooks/app/useSessionStage';
+import { useLanguage } from '@/i18n/useLanguage';
+
+import { customerScreens } from './customerScreens';
+import { linking } from './linking';
+import { navigationRef } from './navigationRef';
+import { Stack } from './stack';
+
+const THEME: Theme = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.background },
+};
+
+export function RootNavigator() {
+  const stage = useSessionStage();
+  const { direction } = useLanguage();
+  const isRestoring = stage.name === 'restoring';
+  useEffect(() => {
+    if (!isRestoring) hideSplashScreen();
+  }, [isRestoring]);
+
+  if (isRestoring || stage.name === 'loadingProfile') return <LaunchView />;
+  if (stage.name === 'failed') {
+    return (
+      <Screen variant="bare">
+        <ErrorState error={stage.error} onRetry={stage.retry} />
+      </Screen>
+    );
+  }
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={THEME}
+      direction={direction}
+      linking={linking}
+      documentTitle={{ enabled: false }}
+    >
+      <BottomSheetModalProvider>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {stage.name === 'ready' && customerScreens}
+        </Stack.Navigator>
+      </BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,22 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { TabBar } from '@/components/app/TabBar';
+import { OrdersScreen } from '@/screens/OrdersScreen';
+
+import type { TabParams } from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function TabNavigator() {
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      {/* Home */}
+
+      <Tab.Screen name="Orders" component={OrdersScreen} />
+
+      {/* Wallet */}
+
+      {/* Account */}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,55 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Home: undefined;
+  Orders: undefined;
+  Wallet: undefined;
+  Account: undefined;
+};
+
+type OrderParams = { orderId: string };
+
+export type StackParams = {
+  // Sign-in
+  SignIn: undefined;
+  ProfileSetup: undefined;
+
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+
+  // Booking
+  /** With `isEditing`, confirming the point goes back instead of to the next step. */
+  LocationPicker: { stop: 'pickup' | 'dropoff'; isEditing?: boolean };
+  VehicleChoice: undefined;
+  Review: undefined;
+
+  // Live order
+  Searching: OrderParams;
+  Tracking: OrderParams;
+  Chat: OrderParams;
+  PayOrder: OrderParams;
+
+  // History
+  OrderDetail: OrderParams;
+  Rate: OrderParams;
+  Invoice: OrderParams;
+  Help: Partial<OrderParams> | undefined;
+  ReportProblem: OrderParams;
+
+  // Wallet
+  TopUp: { suggestedHalalas?: number } | undefined;
+  SavedCards: undefined;
+
+  // Account
+  SavedPlaces: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's documented way to type useNavigation.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- As above.
+    interface RootParamList extends StackParams {}
+  }
+}

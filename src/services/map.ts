@@ -1,0 +1,36 @@
+import type { ComponentType, PropsWithChildren } from 'react';
+
+import type { MARKER_IMAGES } from '@/constants/markers';
+import type { Coordinates } from '@/features/map/coordinates';
+
+export interface MapService {
+  /** Fills its parent. Its children are Lines and Markers. */
+  Canvas: ComponentType<MapCanvasProps>;
+  Marker: ComponentType<MapMarkerProps>;
+  Line: ComponentType<MapLineProps>;
+}
+
+export type MapCanvasProps = PropsWithChildren<{
+  /** The points that the camera frames at first, and again whenever `focusKey` changes. */
+  focus: readonly Coordinates[];
+  focusKey?: string | number;
+  /** How much of the map other views cover. The camera centres on the rest. */
+  insets?: { top?: number; bottom?: number };
+  interactive?: boolean;
+  /** Called for the customer's gestures only, never for a change of focus. */
+  onPanStart?: () => void;
+  onPanEnd?: (center: Coordinates) => void;
+}>;
+
+export interface MapMarkerProps {
+  kind: keyof typeof MARKER_IMAGES;
+  position: Coordinates;
+  /** Degrees clockwise from north. */
+  heading?: number;
+}
+
+export interface MapLineProps {
+  points: readonly Coordinates[];
+  color: string;
+  width: number;
+}

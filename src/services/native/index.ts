@@ -1,0 +1,23 @@
+import type { AppConfig } from '../config';
+import { createSocketService } from '../socket';
+import type { Services } from '../types';
+import { nativeHaptics } from './haptics';
+import { nativeLayout } from './layout';
+import { nativeLocation } from './location';
+import { nativeMap } from './map';
+import { nativeNetwork } from './network';
+import { nativeSecureStorage } from './secureStorage';
+
+export function createNativeServices(config: AppConfig): Services {
+  const socket = createSocketService(config.apiUrl);
+  return {
+    config,
+    haptics: nativeHaptics,
+    layout: nativeLayout,
+    location: nativeLocation,
+    map: nativeMap,
+    network: nativeNetwork,
+    secureStorage: nativeSecureStorage,
+    socket,
+  };
+}

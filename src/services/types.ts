@@ -1,0 +1,52 @@
+/** What the app needs from the device. The entry point passes the implementations to App. */
+import type { ComponentType, PropsWithChildren } from 'react';
+
+import type { Coordinates } from '@/features/map/coordinates';
+
+import type { AppConfig } from './config';
+import type { MapService } from './map';
+import type { SocketService } from './socket';
+
+export interface Services {
+  config: AppConfig;
+  haptics: HapticsService;
+  layout: LayoutService;
+  location: LocationService;
+  map: MapService;
+  network: NetworkService;
+  secureStorage: SecureStorage;
+  socket: SocketService;
+}
+
+export type Direction = 'ltr' | 'rtl';
+export type PermissionState = 'granted' | 'denied' | 'undetermined';
+export type Unsubscribe = () => void;
+
+export interface HapticsService {
+  play(feedback: 'selection' | 'success' | 'error'): void;
+}
+
+export interface LayoutService {
+  /** Lays out its children in `direction`. */
+  Root: ComponentType<PropsWithChildren<{ direction: Direction }>>;
+  /** Returns the `textAlign` that puts a Text at the start edge. */
+  getStartAlignment(direction: Direction): 'left' | 'right';
+}
+
+export interface LocationService {
+  getPermission(): Promise<PermissionState>;
+  requestPermission(): Promise<PermissionState>;
+  /** Resolves to null if no position arrives in time. */
+  getPosition(): Promise<Coordinates | null>;
+}
+
+export interface NetworkService {
+  isConnected(): Promise<boolean>;
+  onChange(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}

@@ -1,0 +1,43 @@
+import { isAnyOf } from '@reduxjs/toolkit';
+
+import { baseApi, TAG_TYPES } from '../api/baseApi';
+import { connectivityChanged } from '../slices/network';
+import { tokenRefused } from '../slices/session';
+import type { Effect, RootState } from '../types';
+
+/** The server accepts the socket only of a customer with a profile. */
+const selectSocketToken = ({ session }: RootState) => (session.ownerId ? session.token : null);
+
+export const manageSocket: Effect = ({ dispatch, getState, services, startListening }) => {
+  const { socket } = services;
+  const { onFocus, onOnline } = baseApi.internalActions;
+
+  function updateConnection() {
+    const token = selectSocketToken(getState());
+    if (token) socket.connect(token, getState().settings.language);
+    else socket.disconnect();
+  }
+
+  return [
+    startListening({
+      predicate: (_, state, previous) =>
+        selectSocketToken(state) !== selectSocketToken(previous) ||
+        state.settings.language !== previous.settings.language,
+      effect: updateConnection,
+    }),
+    startListening({
+      matcher: isAnyOf(onFocus, onOnline),
+      effect() {
+        // Skips the rest of the backoff delay.
+        if (!socket.isConnected()) updateConnection();
+      },
+    }),
+    socket.onConnect(() => {
+      dispatch(connectivityChanged(true));
+      // Events that were sent while the socket was away are not replayed.
+      dispatch(baseApi.util.invalidateTags([...TAG_TYPES]));
+    }),
+    socket.onTokenRefused(() => dispatch(tokenRefused())),
+    socket.disconnect,
+  ];
+};

@@ -1,0 +1,17 @@
+import { combineReducers } from '@reduxjs/toolkit';
+
+import { persistApiCache, persistSlice } from './persistence';
+import { bookingDraftSlice } from './slices/bookingDraft';
+import { networkSlice } from './slices/network';
+import { sessionSlice } from './slices/session';
+import { settingsSlice } from './slices/settings';
+
+export function createRootReducer() {
+  return combineReducers({
+    api: persistApiCache(),
+    bookingDraft: persistSlice('bookingDraft', bookingDraftSlice.reducer),
+    network: networkSlice.reducer,
+    session: persistSlice('session', sessionSlice.reducer, { whitelist: ['ownerId'] }),
+    settings: persistSlice('settings', settingsSlice.reducer),
+  });
+}

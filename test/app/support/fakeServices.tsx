@@ -1,0 +1,75 @@
+import { EventEmitter } from 'node:events';
+
+import { act } from '@testing-library/react-native';
+import { View } from 'react-native';
+
+import { nativeLayout } from '@/services/native/layout';
+
+import { API_URL } from './fakeServer';
+
+function subscribe(emitter, name, listener) {
+  emitter.on(name, listener);
+  return () => emitter.off(name, listener);
+}
+
+function createFakeSocket() {
+  const emitter = new EventEmitter();
+  let isConnected = false;
+  return {
+    connect: jest.fn(() => {
+      isConnected = true;
+      emitter.emit('connect');
+    }),
+    disconnect: () => void (isConnected = false),
+    isConnected: () => isConnected,
+    onConnect: (listener) => subscribe(emitter, 'connect', listener),
+    onTokenRefused: (listener) => subscribe(emitter, 'tokenRefused', listener),
+    onEvent: (name, listener) => subscribe(emitter, name, listener),
+    request: jest.fn(async () => ({})),
+    /** Delivers an event from the server. */
+    receiveEvent: (name, payload) => act(async () => void emitter.emit(name, payload)),
+  };
+}
+
+function createFakeNetwork() {
+  const emitter = new EventEmitter();
+  return {
+    isConnected: async () => true,
+    onChange: (listener) => subscribe(emitter, 'change', listener),
+    setConnected: (isConnected) => act(async () => void emitter.emit('change', isConnected)),
+  };
+}
+
+function createFakeSecureStorage(token) {
+  const items = new Map(token ? [['accessToken', token]] : []);
+  return {
+    getItem: async (key) => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async (key) => void items.delete(key),
+  };
+}
+
+export function createFakeServices({ token }) {
+  return {
+    config: {
+      apiUrl: API_URL,
+      termsUrl: 'https://example.com/terms',
+      privacyUrl: 'https://example.com/privacy',
+    },
+    haptics: { play: jest.fn() },
+    layout: nativeLayout,
+    location: {
+      getPermission: async () => 'granted',
+      requestPermission: async () => 'granted',
+      getPosition: async () => ({ lat: 24.6951, lng: 46.6802 }),
+    },
+    map: {
+      Canvas: (props) => <View testID="map" {...props} />,
+      Marker: (props) => <View testID={`marker-${props.kind}`} {...props} />,
+      Line: (props) => <View testID="route-line" {...props} />,
+    },
+    network: createFakeNetwork(),
+    secureStorage: createFakeSecureStorage(token),
+    socket: createFakeSocket(),
+  };
+}
