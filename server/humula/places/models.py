@@ -63,6 +63,8 @@ class MapPlace(Base):
     name_en: Mapped[str]
     # Every known name, normalized by `search.spelling.split_words`.
     spellings: Mapped[list[str]] = mapped_column(ARRAY(Text))
+    # The same names letter for letter, from `search.spelling.extract_letters`.
+    literal_names: Mapped[list[str]] = mapped_column(ARRAY(Text))
     # A district's outline as a PostgreSQL polygon literal, if the map has one.
     boundary: Mapped[str | None]
     district_ar: Mapped[str | None]

@@ -54,6 +54,7 @@ def upgrade() -> None:
         sa.Column("name_ar", sa.Text(), nullable=False),
         sa.Column("name_en", sa.Text(), nullable=False),
         sa.Column("spellings", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("literal_names", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("boundary", sa.Text(), nullable=True),
         sa.Column("district_ar", sa.Text(), nullable=True),
         sa.Column("district_en", sa.Text(), nullable=True),

@@ -45,6 +45,8 @@ def test_extract_without_places_keeps_the_previous_places(import_features, searc
 def test_distant_streets_of_one_name_stay_separate(import_features, search):
     tags = name_tags("Ibn Sina", "ابن سينا", highway="residential")
 
-    import_features([(tags, (24.7, 46.6), (24.701, 46.6)), (tags, (24.8, 46.7), (24.801, 46.7))])
+    import_features(
+        [*ABHA, (tags, (24.7, 46.6), (24.71, 46.6)), (tags, (18.2, 42.5), (18.2, 42.51))]
+    )
 
-    assert search("Ibn Sina") == ["Ibn Sina", "Ibn Sina"]
+    assert search("Ibn Sina") == ["Ibn Sina", "Ibn Sina, Abha"]

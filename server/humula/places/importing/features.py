@@ -10,7 +10,7 @@ import osmium
 from osmium.osm import Area, Node, TagList, Way
 
 from humula.places.models import STREET_KINDS, PlaceKind
-from humula.places.search.spelling import has_arabic_letters, split_words
+from humula.places.search.spelling import extract_letters, has_arabic_letters
 
 # Three names and their separators fit in the 300 characters of a stop's label.
 MAX_NAME_LENGTH = 96
@@ -54,7 +54,7 @@ class Feature(NamedTuple):
     kind: PlaceKind
     name_ar: str | None
     name_en: str | None
-    spellings: list[str]
+    all_names: list[str]
     # A node's position, a street's line, or an area's outline.
     vertices: list[Vertex]
 
@@ -92,15 +92,14 @@ def _build_feature(entity: Node | Way | Area) -> Feature | None:
     else:
         names = _read_values(entity.tags, NAME_KEYS)
         alternative_names = _read_values(entity.tags, ALTERNATIVE_NAME_KEYS)
-    spellings = {" ".join(split_words(name)) for name in names + alternative_names} - {""}
     vertices = _read_vertices(entity)
-    if not (names and spellings and vertices):
+    if not (names and vertices):
         return None
     return Feature(
         kind=kind,
         name_ar=next((name for name in names if has_arabic_letters(name)), None),
         name_en=next((name for name in names if not has_arabic_letters(name)), None),
-        spellings=sorted(spellings),
+        all_names=list(dict.fromkeys(names + alternative_names)),
         vertices=vertices,
     )
 
@@ -118,7 +117,7 @@ def _classify_tags(tags: TagList) -> PlaceKind | None:
 def _read_values(tags: TagList, keys: tuple[str, ...]) -> list[str]:
     """Return the values of `keys`. OpenStreetMap separates several values with semicolons."""
     values = (value for key in keys for value in (tags.get(key) or "").split(";"))
-    return [" ".join(value.split())[:MAX_NAME_LENGTH] for value in values if value.strip()]
+    return [" ".join(value.split())[:MAX_NAME_LENGTH] for value in values if extract_letters(value)]
 
 
 def _read_address(tags: TagList) -> tuple[list[str], list[str]]:

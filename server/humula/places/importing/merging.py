@@ -7,6 +7,7 @@ from typing import NamedTuple
 
 from humula.places.importing.features import Feature, Vertex, calculate_center
 from humula.places.models import STREET_KINDS, MapPlace, PlaceKind
+from humula.places.search.spelling import extract_letters, split_words
 
 # Features of the same name that lie within this gap are one place.
 MERGE_GAP_DEGREES = {
@@ -57,6 +58,7 @@ def build_place(place_id: int, features: list[Feature]) -> MapPlace:
     lng, lat = _choose_position(kind, features)
     name_ar = _choose_name(feature.name_ar for feature in features)
     name_en = _choose_name(feature.name_en for feature in features)
+    all_names = {name for feature in features for name in feature.all_names}
     outline = max((feature.vertices for feature in features), key=len)
     has_boundary = kind is PlaceKind.DISTRICT and len(outline) > 1
     return MapPlace(
@@ -66,7 +68,8 @@ def build_place(place_id: int, features: list[Feature]) -> MapPlace:
         lng=lng,
         name_ar=name_ar or name_en,
         name_en=name_en or name_ar,
-        spellings=sorted({spelling for feature in features for spelling in feature.spellings}),
+        spellings=sorted({" ".join(split_words(name)) for name in all_names}),
+        literal_names=sorted({extract_letters(name) for name in all_names}),
         boundary=f"({format_vertices(outline)})" if has_boundary else None,
     )
 

@@ -25,7 +25,17 @@ from humula.places.search.spelling import split_words
 
 BATCH_SIZE = 5_000
 MAP_TABLES = ("map_places", "street_segments", "place_search_keys")
-PLACE_COLUMNS = ("id", "kind", "lat", "lng", "name_ar", "name_en", "spellings", "boundary")
+PLACE_COLUMNS = (
+    "id",
+    "kind",
+    "lat",
+    "lng",
+    "name_ar",
+    "name_en",
+    "spellings",
+    "literal_names",
+    "boundary",
+)
 
 # A feature with only an English name joins the features that also have its Arabic name.
 READ_STAGED_FEATURES = """
@@ -109,9 +119,9 @@ def _iterate_clusters(connection: psycopg.Connection) -> Iterator[list[Feature]]
 
 
 def _decode_feature(
-    kind: str, name_ar: str | None, name_en: str | None, spellings: list[str], vertices: list[Any]
+    kind: str, name_ar: str | None, name_en: str | None, all_names: list[str], vertices: list[Any]
 ) -> Feature:
-    return Feature(PlaceKind(kind), name_ar, name_en, spellings, list(map(tuple, vertices)))
+    return Feature(PlaceKind(kind), name_ar, name_en, all_names, list(map(tuple, vertices)))
 
 
 def _insert_places(connection: psycopg.Connection) -> int:

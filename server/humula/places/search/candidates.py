@@ -5,16 +5,16 @@ from typing import NamedTuple
 from sqlalchemy import text
 
 from humula.core.database import db
-from humula.core.geo import Point
 from humula.places.models import PlaceKind
 from humula.places.search.keys import build_key_ranges
+from humula.places.search.query import NameQuery
 
 # These two limits keep the cost of a search independent of the number of places.
 SCANNED_KEYS_PER_RANGE = 200
 CANDIDATES_PER_RANGE = 12
 
 _FIND_CANDIDATES = text(f"""
-    SELECT weight, kind, lat, lng, spellings, name_ar, name_en,
+    SELECT weight, kind, lat, lng, spellings, literal_names, name_ar, name_en,
         district_ar, district_en, city_ar, city_en
     FROM (
         SELECT place_id, max(weight) AS weight
@@ -40,6 +40,7 @@ class Candidate(NamedTuple):
     lat: float
     lng: float
     spellings: list[str]
+    literal_names: list[str]
     name_ar: str
     name_en: str
     district_ar: str | None
@@ -48,13 +49,13 @@ class Candidate(NamedTuple):
     city_en: str | None
 
 
-def find_candidates(words: list[str], proximity: Point) -> list[Candidate]:
-    key_ranges = list(build_key_ranges(words, proximity))
+def find_candidates(query: NameQuery) -> list[Candidate]:
+    key_ranges = list(build_key_ranges(query))
     parameters = {
         "starts": [key_range.start for key_range in key_ranges],
         "ends": [key_range.end for key_range in key_ranges],
         "weights": [key_range.weight for key_range in key_ranges],
-        "lat": proximity.lat,
-        "lng": proximity.lng,
+        "lat": query.proximity.lat,
+        "lng": query.proximity.lng,
     }
     return [Candidate(*row) for row in db.session.execute(_FIND_CANDIDATES, parameters).all()]

@@ -10,6 +10,7 @@ from typing import NamedTuple
 
 from humula.core.geo import Point
 from humula.places.models import MapPlace, PlaceKind
+from humula.places.search.query import NameQuery
 from humula.places.search.spelling import extract_consonants, has_arabic_letters, split_words
 
 PROMINENT_KINDS = (PlaceKind.CITY, PlaceKind.DISTRICT, PlaceKind.MAIN_ROAD, PlaceKind.LANDMARK)
@@ -22,9 +23,9 @@ MIN_FRAGMENT_LENGTH = 3
 
 # How well a place found by each type of lookup is likely to match.
 EXACT_WEIGHT = 1.0
-PREFIX_WEIGHT = 0.85
-CONSONANTS_WEIGHT = 0.7
-TYPO_WEIGHT = 0.7
+PREFIX_WEIGHT = 0.9
+CONSONANTS_WEIGHT = 0.8
+TYPO_WEIGHT = 0.8
 CONSONANT_PREFIX_WEIGHT = 0.5
 FRAGMENT_WEIGHT = 0.4
 
@@ -37,6 +38,7 @@ class KeyFamily(StrEnum):
     SPELLING = "s"
     # The same, for prominent places only, which numerous streets would otherwise crowd out.
     PROMINENT = "p"
+    LITERAL = "l"
     CONSONANTS = "c"
     # The name, whole and with each one letter deleted. Names one typing error apart share a key.
     TYPO = "t"
@@ -54,21 +56,23 @@ def build_place_keys(place: MapPlace) -> set[str]:
     families = [KeyFamily.SPELLING, _name_cell(place.lat, place.lng)]
     if place.kind in PROMINENT_KINDS:
         families.append(KeyFamily.PROMINENT)
-    keys = set()
+    keys = {f"{KeyFamily.LITERAL}:{name}" for name in place.literal_names}
+    for name in (*place.literal_names, *place.spellings):
+        keys |= {f"{KeyFamily.TYPO}:{text}" for text in _list_typo_variants(name.replace(" ", ""))}
     for spelling in place.spellings:
         words = spelling.split()
         name = "".join(words)
         for index in range(len(words)):
             keys |= {f"{family}:{''.join(words[index:])}" for family in families}
             keys.add(f"{KeyFamily.CONSONANTS}:{extract_consonants(words[index:])}")
-        keys |= {f"{KeyFamily.TYPO}:{variant}" for variant in _list_typo_variants(name)}
         keys |= {f"{KeyFamily.QUALIFIED}:{name}{area}" for area in _list_areas(place, name)}
     return keys
 
 
-def build_key_ranges(words: list[str], proximity: Point) -> Iterator[KeyRange]:
-    name = "".join(words)
-    for family in (KeyFamily.SPELLING, KeyFamily.PROMINENT, *_list_nearby_cells(proximity)):
+def build_key_ranges(query: NameQuery) -> Iterator[KeyRange]:
+    name, words = query.name, query.words
+    yield _match_prefix(KeyFamily.LITERAL, query.literal_name, PREFIX_WEIGHT)
+    for family in (KeyFamily.SPELLING, KeyFamily.PROMINENT, *_list_nearby_cells(query.proximity)):
         yield _match_exactly(family, name, EXACT_WEIGHT)
         yield _match_prefix(family, name, PREFIX_WEIGHT)
     if len(words) > 1:
@@ -80,7 +84,7 @@ def build_key_ranges(words: list[str], proximity: Point) -> Iterator[KeyRange]:
     if len(consonants) >= MIN_CONSONANT_PREFIX_COUNT:
         yield _match_prefix(KeyFamily.CONSONANTS, consonants, CONSONANT_PREFIX_WEIGHT)
 
-    for variant in _list_typo_variants(name):
+    for variant in _list_typo_variants(name) | _list_typo_variants(query.literal_name):
         yield _match_exactly(KeyFamily.TYPO, variant, TYPO_WEIGHT)
     for fragment in _list_fragments(words):
         yield _match_prefix(KeyFamily.SPELLING, fragment, FRAGMENT_WEIGHT)

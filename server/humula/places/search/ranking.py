@@ -1,17 +1,20 @@
 """Orders the candidates of a search."""
 
 import math
-from operator import add
+from collections.abc import Iterator
+from functools import lru_cache
+from operator import add, itemgetter
 
-from humula.core.geo import Point, calculate_distance_meters
+from humula.core.geo import calculate_distance_meters
 from humula.places.models import STREET_KINDS, PlaceKind
 from humula.places.search.candidates import Candidate
+from humula.places.search.keys import EXACT_WEIGHT
+from humula.places.search.query import NameQuery
 from humula.places.search.spelling import (
     DISTRICT_WORDS,
     STREET_WORDS,
     has_arabic_letters,
     romanize_word,
-    split_raw_words,
 )
 
 KIND_BONUSES = {
@@ -27,52 +30,72 @@ KIND_BONUSES = {
 # For a street when the query says "street", and for a district when it says "district".
 REQUESTED_KIND_BONUS = 0.15
 # Subtracted each time the distance doubles.
-DISTANCE_PENALTY = 0.025
+DISTANCE_PENALTY = 0.02
+PREFIX_BONUS = 0.15
+# Keeps the namesakes of one inexact match from filling the list.
+REPEAT_PENALTY = 0.3
 
 
-def rank_candidates(
-    candidates: list[Candidate], query: str, words: list[str], proximity: Point
-) -> list[Candidate]:
+def rank_candidates(candidates: list[Candidate], query: NameQuery) -> list[Candidate]:
+    """Return the best first. A street whose label repeats a better one's is left out."""
+    seen_names = set()
+    street_labels = set()
+    ranking = []
+    for score, candidate in sorted(
+        _score_candidates(candidates, query), key=itemgetter(0), reverse=True
+    ):
+        if candidate.kind in STREET_KINDS:
+            label = (candidate.name_ar, candidate.district_ar, candidate.city_ar)
+            if label in street_labels:
+                continue
+            street_labels.add(label)
+        is_repeat = candidate.name_en in seen_names and candidate.weight < EXACT_WEIGHT
+        seen_names.add(candidate.name_en)
+        ranking.append((score - REPEAT_PENALTY * is_repeat, candidate))
+    return [candidate for _, candidate in sorted(ranking, key=itemgetter(0), reverse=True)]
+
+
+def _score_candidates(
+    candidates: list[Candidate], query: NameQuery
+) -> Iterator[tuple[float, Candidate]]:
     requested_kinds = _list_requested_kinds(query)
-    name = "".join(words)
-    query_pairs = _split_letter_pairs(name)
+    name, literal_name = query.name, query.literal_name
     is_arabic = has_arabic_letters(name)
-
-    def calculate_score(candidate: Candidate) -> float:
-        similarity = max(
-            _calculate_similarity(query_pairs, spelling)
-            for spelling in _list_comparable_spellings(candidate.spellings, is_arabic)
-        )
-        distance_km = calculate_distance_meters(proximity, candidate) / 1000
-        return (
+    for candidate in candidates:
+        spellings = _list_comparable_spellings(candidate.spellings, is_arabic)
+        distance_km = calculate_distance_meters(query.proximity, candidate) / 1000
+        score = (
             candidate.weight
-            + similarity
+            + max(_calculate_similarity(name, spelling) for spelling in spellings) / 2
+            + max(_calculate_similarity(literal_name, text) for text in candidate.literal_names) / 2
             + KIND_BONUSES[candidate.kind]
-            + (REQUESTED_KIND_BONUS if candidate.kind in requested_kinds else 0)
+            + REQUESTED_KIND_BONUS * (candidate.kind in requested_kinds)
             - DISTANCE_PENALTY * math.log2(1 + distance_km)
         )
+        yield score, candidate
 
-    return sorted(candidates, key=calculate_score, reverse=True)
 
-
-def _list_requested_kinds(query: str) -> tuple[PlaceKind, ...]:
-    words = split_raw_words(query)
-    if not STREET_WORDS.isdisjoint(words):
+def _list_requested_kinds(query: NameQuery) -> tuple[PlaceKind, ...]:
+    if not STREET_WORDS.isdisjoint(query.raw_words):
         return STREET_KINDS
-    return () if DISTRICT_WORDS.isdisjoint(words) else (PlaceKind.DISTRICT,)
+    return () if DISTRICT_WORDS.isdisjoint(query.raw_words) else (PlaceKind.DISTRICT,)
 
 
 def _list_comparable_spellings(spellings: list[str], is_arabic: bool) -> list[str]:
     """Return the spellings in the query's script, or else all of them in Latin letters."""
-    same_script = [text for text in spellings if has_arabic_letters(text) == is_arabic]
+    same_script = [
+        text.replace(" ", "") for text in spellings if has_arabic_letters(text) == is_arabic
+    ]
     return same_script or ["".join(map(romanize_word, text.split())) for text in spellings]
 
 
-def _split_letter_pairs(name: str) -> set[str]:
-    return set(map(add, f"^{name}", f"{name}$"))
+@lru_cache(maxsize=1024)
+def _split_ngrams(name: str) -> frozenset[str]:
+    return frozenset((*name, *map(add, f"^{name}", f"{name}$")))
 
 
-def _calculate_similarity(query_pairs: set[str], spelling: str) -> float:
-    """Return the Dice coefficient of the letter pairs, from 0 to 1."""
-    pairs = _split_letter_pairs(spelling.replace(" ", ""))
-    return 2 * len(query_pairs & pairs) / (len(query_pairs) + len(pairs))
+def _calculate_similarity(typed_name: str, name: str) -> float:
+    """Return the Dice coefficient of the letters and letter pairs, plus a bonus for a prefix."""
+    typed_ngrams, ngrams = _split_ngrams(typed_name), _split_ngrams(name)
+    coefficient = 2 * len(typed_ngrams & ngrams) / (len(typed_ngrams) + len(ngrams))
+    return coefficient + PREFIX_BONUS * name.startswith(typed_name)

@@ -5,8 +5,9 @@ from humula.places.labels import describe_point
 from humula.places.schemas import PlaceMatch, PlaceSearchResults
 from humula.places.search.candidates import Candidate, find_candidates
 from humula.places.search.pasted_text import parse_pasted_text
+from humula.places.search.query import NameQuery
 from humula.places.search.ranking import rank_candidates
-from humula.places.search.spelling import split_words
+from humula.places.search.spelling import split_raw_words, split_words
 
 RESULT_LIMIT = 8
 MAX_QUERY_LENGTH = 150
@@ -22,11 +23,11 @@ def search_places(query: str, proximity: Point, language: Language) -> PlaceSear
     return PlaceSearchResults(items=items, link_unresolved=pasted.link_unresolved)
 
 
-def _search_by_name(query: str, proximity: Point, language: Language) -> list[PlaceMatch]:
-    words = split_words(query)[:MAX_QUERY_WORD_COUNT]
-    if not words:
+def _search_by_name(text: str, proximity: Point, language: Language) -> list[PlaceMatch]:
+    query = NameQuery(split_raw_words(text), split_words(text)[:MAX_QUERY_WORD_COUNT], proximity)
+    if not query.words:
         return []
-    candidates = rank_candidates(find_candidates(words, proximity), query, words, proximity)
+    candidates = rank_candidates(find_candidates(query), query)
     return [_describe_candidate(candidate, language) for candidate in candidates[:RESULT_LIMIT]]
 
 

@@ -15,7 +15,7 @@ _IGNORED_WORDS = STREET_WORDS | DISTRICT_WORDS | _ARTICLES | {"رقم", "no"}
 _SYNONYMS = {"ابن": "بن", "ابي": "ابو", "ibn": "bin", "abi": "abu", "center": "centre"}
 
 # Decomposition has already removed the hamza from أ, إ, آ, ؤ and ئ.
-_LETTER_VARIANTS = str.maketrans("ٱةىیک", "اهييك", "ءـ'’‘`ʿʾ")
+_LETTER_VARIANTS = str.maketrans("ٱةىیکظ", "اهييكض", "ءـ'’‘`ʿʾ")
 _INVISIBLE_CATEGORIES = ("Mn", "Cf")
 _WORD = re.compile(r"[0-9]+|[^\W0-9_]+")
 _ARABIC_LETTER = re.compile("[ا-ي]")
@@ -24,19 +24,20 @@ _COMPOUND_RULES = (
     (re.compile(r"\bعبد\s+"), "عبد"),
     (re.compile(r"\babd[\s-]*(?:[aeiou]l|[aeiou]r(?=[\s-]*r))[\s-]*"), "abdul"),
 )
-_ATTACHED_ARTICLE = re.compile(r"^(?:ال|[ae]l|a([dnrstz])(?=\1))(?=..)")
-_LATIN_VARIANTS = str.maketrans("eyow", "iiuu")
+_ATTACHED_ARTICLE = re.compile(r"^ال(?=.)|^(?:[ae]l|a([dnrstz])(?=\1))(?=..)")
+_LATIN_VARIANTS = str.maketrans("eyowq", "iiuuk")
+_HARD_G = re.compile("g(?!h)")
 _REPEATED_LATIN_LETTER = re.compile(r"([a-z])\1+")
 _SILENT_FINAL_H = re.compile(r"(?<=.[ai])h$")
 
 _ROMANIZATION = str.maketrans(
-    dict(zip("ابتجحدرزسصضطظعفقكلمنهوي", "abtjhdrzssdtzafqklmnhui", strict=True))
+    dict(zip("ابتجحدرزسصضطعفقكلمنهوي", "abtjhdrzssdtafkklmnhui", strict=True))
     | {"ث": "th", "خ": "kh", "ذ": "dh", "ش": "sh", "غ": "gh"}
 )
 # Capitals stand for the sounds that take two Latin letters.
 _DIGRAPH_SOUNDS = {"kh": "X", "gh": "G", "sh": "S", "ch": "S", "th": "d", "dh": "d", "ph": "f"}
 _DIGRAPH = re.compile("|".join(_DIGRAPH_SOUNDS))
-_SIMILAR_SOUNDS = str.maketrans("qgcpvz", "kkkbfd", "aiu")
+_SIMILAR_SOUNDS = str.maketrans("cpvz", "kbfd", "aiu")
 
 
 def has_arabic_letters(text: str) -> bool:
@@ -54,6 +55,11 @@ def split_raw_words(text: str) -> list[str]:
     for pattern, replacement in _COMPOUND_RULES:
         visible = pattern.sub(replacement, visible)
     return _WORD.findall(visible)
+
+
+def extract_letters(text: str) -> str:
+    """Return every letter and digit of a name, so that an error in `Al` or `Street` is one edit."""
+    return "".join(split_raw_words(text))
 
 
 def split_words(text: str) -> list[str]:
@@ -80,4 +86,4 @@ def _replace_digraph(match: re.Match[str]) -> str:
 
 def _normalize_word(word: str) -> str:
     stem = _ATTACHED_ARTICLE.sub("", _SYNONYMS.get(word, word)).translate(_LATIN_VARIANTS)
-    return _SILENT_FINAL_H.sub("", _REPEATED_LATIN_LETTER.sub(r"\1", stem))
+    return _SILENT_FINAL_H.sub("", _REPEATED_LATIN_LETTER.sub(r"\1", _HARD_G.sub("k", stem)))
