@@ -20,6 +20,7 @@ from humula.orders.schemas import (
 )
 from humula.orders.status import CUSTOMER_ACTIVE_STATUSES, INTERNAL_STATUSES
 from humula.photos.service import list_photo_ids
+from humula.pricing.catalog import describe_items
 from humula.pricing.schemas import Price
 from humula.routing.schemas import Route
 
@@ -69,6 +70,7 @@ def build_order_detail(order: Order) -> OrderDetail:
             estimated=order.distance_estimated,
         ),
         "price": Price.model_validate(order),
+        "items": describe_items(order.item_counts),
         "photo_ids": list_photo_ids(order.id),
         "cancellation": _build_cancellation_terms(order, now),
         "server_time": now,

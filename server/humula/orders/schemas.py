@@ -9,11 +9,10 @@ from humula.core.schemas import Schema, Text
 from humula.orders.models import OrderPaymentStatus, PaymentMethod
 from humula.orders.status import OrderStatus
 from humula.payments.schemas import PaymentResult, PaymentSource
-from humula.pricing.schemas import ItemCounts, LoaderCount, Price
+from humula.photos.schemas import PhotoIds
+from humula.pricing.schemas import CountedItem, ItemCounts, LoaderCount, Price
 from humula.routing.schemas import Route
 from humula.vehicles.models import VehicleCode
-
-MAX_ITEM_PHOTO_COUNT = 3
 
 ExpectedAmount = Annotated[int, Field(ge=0, le=1_000_000_000)]
 
@@ -26,7 +25,7 @@ class OrderRequest(Schema):
     expected_total_halalas: ExpectedAmount = Field(description="The total that the customer saw.")
     item_description: Annotated[Text, Field(max_length=500)] | None = None
     item_counts: ItemCounts = Field(default_factory=dict)
-    photo_ids: list[UUID] = Field(default_factory=list, max_length=MAX_ITEM_PHOTO_COUNT)
+    photo_ids: PhotoIds = Field(default_factory=list)
     loader_count: LoaderCount = 0
     delivery_code_required: bool = False
 
@@ -106,6 +105,7 @@ class OrderDetail(OrderSummary):
     refunded_halalas: int
     driver: OrderDriver | None
     timeline: list[TimelineEntry]
+    items: list[CountedItem]
     photo_ids: list[UUID]
     delivery_code: str | None
     cancellation: CancellationTerms | None

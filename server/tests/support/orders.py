@@ -3,6 +3,7 @@
 from uuid import UUID
 
 from humula.core.database import db
+from humula.drivers.models import Driver
 from humula.orders.delivery import deliver_order
 from humula.orders.locking import lock_order
 from humula.orders.status import OrderStatus
@@ -48,8 +49,8 @@ def book_by_card(client, provider, number=cards.APPROVED_VISA):
     return order_id
 
 
-def assign_driver(order_id):
-    driver = create_driver()
+def assign_driver(order_id, driver_id=None):
+    driver = db.session.get(Driver, driver_id) if driver_id else create_driver()
     change_status(lock_order(UUID(order_id)), OrderStatus.ASSIGNED, driver)
     db.session.commit()
 

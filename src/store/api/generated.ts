@@ -574,6 +574,11 @@ export type OrderDriver = {
   vehicleModel: string;
   verified: boolean;
 };
+export type CountedItem = {
+  code: ItemCode;
+  count: number;
+  name: string;
+};
 export type PaymentMethod = 'wallet' | 'card' | 'applepay';
 export type Price = {
   baseFareHalalas: number;
@@ -615,6 +620,7 @@ export type OrderDetail = {
     [key: string]: number;
   };
   itemDescription: string | null;
+  items: CountedItem[];
   loaderCount: number;
   paymentMethod: PaymentMethod;
   paymentStatus: OrderPaymentStatus;
