@@ -39,6 +39,7 @@ BLUEPRINT_MODULES = (
     "humula.payments.routes",
     "humula.wallet.routes",
     "humula.wallet.commands",
+    "humula.audit.commands",
     "humula.photos.routes",
     "humula.places.routes",
     "humula.places.commands",

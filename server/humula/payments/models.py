@@ -93,6 +93,8 @@ class Payment(Base):
     refund_status: Mapped[RefundStatus | None]
 
     created_at: Mapped[CreationTime]
+    # When the payment was created, or its latest capture, release or refund was requested.
+    unsettled_since: Mapped[CreationTime]
     settlement_attempted_at: Mapped[CreationTime]
 
 

@@ -211,5 +211,6 @@ def _send_payment(payment: Payment, source: GatewaySource) -> None:
 
 
 def _schedule_settlement(payment: Payment) -> None:
+    payment.unsettled_since = get_current_time()
     payment_id = str(payment.id)
     run_after_commit(lambda: settle_payment_later.delay(payment_id))

@@ -672,6 +672,7 @@ def upgrade() -> None:
             nullable=True,
         ),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unsettled_since", sa.DateTime(timezone=True), nullable=False),
         sa.Column("settlement_attempted_at", sa.DateTime(timezone=True), nullable=False),
         sa.CheckConstraint(
             "NOT (release_requested AND requested_capture_halalas IS NOT NULL)",

@@ -1,0 +1,1 @@
+"""Compares balances, transactions, orders, invoices and the payment provider."""

@@ -1,0 +1,28 @@
+from datetime import datetime
+
+from sqlalchemy import text
+
+from humula.audit import ledger_checks, order_checks
+from humula.audit.provider_checks import check_provider
+from humula.core.database import db
+
+DATABASE_CHECKS = (
+    ledger_checks.check_balances,
+    ledger_checks.check_top_ups,
+    ledger_checks.check_pending_transactions,
+    ledger_checks.check_overdue_settlements,
+    order_checks.check_order_amounts,
+    order_checks.check_forgotten_holds,
+    order_checks.check_payment_statuses,
+)
+
+
+def find_differences(changed_since: datetime | None = None) -> list[str]:
+    """Describe each difference. Changes nothing, and is safe while customers are paying.
+
+    `changed_since` limits only the payments that are fetched from the provider.
+    """
+    # The checks read whole tables, which can take longer than a request may.
+    db.session.execute(text("SET LOCAL statement_timeout = 0"))
+    differences = [difference for check in DATABASE_CHECKS for difference in check()]
+    return [*differences, *check_provider(changed_since)]
