@@ -35,6 +35,9 @@ BLUEPRINT_MODULES = (
     "humula.customers.routes",
     "humula.deletion.routes",
     "humula.drivers.commands",
+    "humula.dispatch.routes",
+    "humula.dispatch.commands",
+    "humula.tracking.routes",
     "humula.routing.routes",
     "humula.payments.routes",
     "humula.wallet.routes",
@@ -55,6 +58,9 @@ HANDLER_MODULES = (
     "humula.notifications.sockets",
     "humula.customers.sockets",
     "humula.drivers.sockets",
+    "humula.dispatch.tasks",
+    "humula.tracking.sockets",
+    "humula.tracking.tasks",
     "humula.photos.tasks",
     "humula.orders.tasks",
     "humula.orders.payment_results",
@@ -68,6 +74,8 @@ PERIODIC_TASK_INTERVALS: dict[str, timedelta] = {
     "humula.notifications.alerts.send_due_alerts": timedelta(seconds=5),
     "humula.auth.tasks.revoke_apple_grants": timedelta(minutes=5),
     "humula.auth.tasks.delete_expired_credentials": timedelta(minutes=30),
+    "humula.dispatch.tasks.release_unreachable_drivers": timedelta(seconds=15),
+    "humula.tracking.tasks.delete_expired_locations": timedelta(minutes=1),
     "humula.photos.tasks.delete_unused_photos": timedelta(minutes=10),
 }
 

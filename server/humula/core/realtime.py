@@ -1,6 +1,7 @@
 """The Socket.IO server, and events to customers and drivers."""
 
-from typing import Any, ClassVar
+from collections.abc import Mapping
+from typing import Any, ClassVar, cast
 from uuid import UUID
 
 from flask import Flask, current_app
@@ -13,6 +14,7 @@ from humula.core.error_handlers import STORAGE_ERRORS
 from humula.core.errors import ApiError, InternalError, InvalidInputError, ServiceUnavailableError
 from humula.core.schemas import Schema
 from humula.core.settings import Settings
+from humula.core.socket_manager import SocketManager
 
 CUSTOMER_NAMESPACE = "/"
 DRIVER_NAMESPACE = "/driver"
@@ -36,8 +38,9 @@ def configure_realtime(app: Flask, settings: Settings) -> None:
         app,
         # gunicorn's gevent worker patches the standard library; Celery and commands do not.
         async_mode="gevent" if monkey.is_module_patched("socket") else "threading",
-        message_queue=settings.redis_url.get_secret_value(),
-        channel=f"{settings.redis_namespace}:socket",
+        client_manager=SocketManager(
+            settings.redis_url.get_secret_value(), channel=f"{settings.redis_namespace}:socket"
+        ),
         # Without long polling, the load balancer needs no sticky sessions.
         transports=["websocket"],
         # Keeps the events of one socket in order.
@@ -79,6 +82,25 @@ def emit_event(event: ServerEvent, namespace: str, recipient_id: UUID) -> None:
         namespace=namespace,
         to=build_room_name(recipient_id),
     )
+
+
+def emit_batch_to_customers(events: Mapping[UUID, ServerEvent]) -> None:
+    """Send each customer their event now. `events` is not empty and has one event type."""
+    payloads = [
+        (build_room_name(customer_id), event.model_dump(mode="json"))
+        for customer_id, event in events.items()
+    ]
+    event_name = next(iter(events.values())).event_name
+    _get_manager().emit_batch(event_name, CUSTOMER_NAMESPACE, payloads)
+
+
+def disconnect_driver(driver_id: UUID) -> None:
+    """Close the driver's sockets in every process."""
+    _get_manager().disconnect_room(DRIVER_NAMESPACE, build_room_name(driver_id))
+
+
+def _get_manager() -> SocketManager:
+    return cast(SocketManager, current_app.extensions["socketio"].server.manager)
 
 
 def convert_to_api_error(error: BaseException) -> ApiError:

@@ -88,7 +88,11 @@ def save_positions(
     pipeline.execute()
 
 
-def remove_from_index(driver_ids: Sequence[UUID], vehicle_code: VehicleCode) -> None:
+def delete_position(driver_id: UUID) -> None:
+    get_redis().hdel(_build_latest_key(), str(driver_id))
+
+
+def _remove_from_index(driver_ids: Sequence[UUID], vehicle_code: VehicleCode) -> None:
     if driver_ids:
         get_redis().zrem(_build_index_key(vehicle_code), *map(str, driver_ids))
 
@@ -103,7 +107,7 @@ def find_nearest_available_drivers(
         drivers = _select_idle_drivers(candidate_ids, vehicle_code)
         # A driver returns to the index with their next position while idle.
         idle_ids = {driver.driver_id for driver in drivers}
-        remove_from_index(list(set(candidate_ids) - idle_ids), vehicle_code)
+        _remove_from_index(list(set(candidate_ids) - idle_ids), vehicle_code)
         if len(drivers) >= limit or len(candidate_ids) < candidate_count:
             return drivers[:limit]
 

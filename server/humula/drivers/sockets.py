@@ -1,5 +1,8 @@
 """The driver's socket. It joins one room, which receives offers and the events of their order."""
 
+from typing import cast
+from uuid import UUID
+
 from flask import session
 from flask_socketio import join_room
 
@@ -17,6 +20,11 @@ def connect_driver(auth: object = None) -> None:
         session["driver_token"] = token
         session["driver_token_id"] = read_token_id(token, Role.DRIVER)
         join_room(build_room_name(driver.id))
+
+
+def get_socket_token_id() -> UUID:
+    """Return the id of the handshake's token, without checking that it is still valid."""
+    return cast(UUID, session["driver_token_id"])
 
 
 def authenticate_driver_socket() -> Driver:

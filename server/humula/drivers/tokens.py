@@ -6,6 +6,7 @@ from sqlalchemy import delete
 
 from humula.auth.signing import Role, sign_token
 from humula.core.database import db
+from humula.core.realtime import disconnect_driver
 from humula.drivers.models import DriverToken
 
 
@@ -21,4 +22,5 @@ def revoke_driver_tokens(driver_id: UUID) -> int:
     statement = delete(DriverToken).where(DriverToken.driver_id == driver_id)
     token_ids = db.session.scalars(statement.returning(DriverToken.id)).all()
     db.session.commit()
+    disconnect_driver(driver_id)
     return len(token_ids)

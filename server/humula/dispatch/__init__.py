@@ -1,0 +1,1 @@
+"""The driver API: availability, offers, assignment and the steps of a delivery."""

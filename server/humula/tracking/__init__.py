@@ -1,0 +1,1 @@
+"""Live driver positions, their history, and arrival estimates."""
