@@ -10,7 +10,7 @@ from humula.dispatch.schemas import DriverOrder, Job, Offer
 from humula.orders.models import Order
 from humula.photos.service import list_photo_ids
 from humula.places.geocoding import find_district_label
-from humula.pricing.catalog import list_counted_items
+from humula.pricing.catalog import describe_items
 
 
 def build_offer(order: Order, driver_position: Point) -> Offer:
@@ -47,6 +47,6 @@ def _build_job(order: Order) -> Job:
         duration_seconds=order.duration_seconds,
         total_halalas=order.total_halalas,
         loader_count=order.loader_count,
-        items=list_counted_items(order.item_counts),
+        items=describe_items(order.item_counts),
         requires_delivery_code=order.delivery_code is not None,
     )
