@@ -23,6 +23,7 @@ class Ports:
     payments: int = 8091
     openid: int = 8092
     valhalla: int = 8093
+    drivers: int = 8094
     smtp: int = 8025
 
 
@@ -36,6 +37,12 @@ class Stack:
     # The address at which a browser or phone reaches the stack.
     public_host: str = LOOPBACK_HOST
     ports: Ports = Ports()
+    # Whether the simulated drivers work by themselves, or only when a test tells them to.
+    automatic_drivers: bool = True
+
+    @property
+    def driver_accounts_path(self) -> Path:
+        return self.data_directory / "driver-accounts.json"
 
     @property
     def bind_host(self) -> str:

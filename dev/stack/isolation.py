@@ -51,6 +51,7 @@ def create_temporary_stack() -> Iterator[Stack]:
                 redis_namespace=name,
                 data_directory=Path(directory),
                 ports=_find_free_ports(),
+                automatic_drivers=False,
             )
     finally:
         delete_redis_keys(name)

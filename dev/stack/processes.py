@@ -34,6 +34,7 @@ def list_server_processes(stack: Stack) -> list[ProcessSpec]:
         _define_celery("worker", "--pool=threads", "--concurrency=4", "--without-mingle"),
         _define_celery("beat", f"--schedule={stack.data_directory / 'celerybeat-schedule'}"),
         # Drivers
+        _define_driver_simulator(stack),
     ]
 
 
@@ -71,6 +72,18 @@ def _define_api(stack: Stack) -> ProcessSpec:
         "dev.stack.entry:app",
     )
     return ProcessSpec(API_PROCESS_NAME, command, stack.ports.api)
+
+
+def _define_driver_simulator(stack: Stack) -> ProcessSpec:
+    return _define_stand_in(
+        "drivers",
+        "dev.stack.driver_simulator",
+        LOOPBACK_HOST,
+        stack.ports.drivers,
+        f"--api-url=http://{LOOPBACK_HOST}:{stack.ports.api}",
+        f"--accounts={stack.driver_accounts_path}",
+        f"--mode={'automatic' if stack.automatic_drivers else 'manual'}",
+    )
 
 
 def _define_celery(role: str, *options: str) -> ProcessSpec:

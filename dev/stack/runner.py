@@ -12,6 +12,7 @@ from dev.stack.console.server import serve_console
 from dev.stack.environment import Stack, build_environment
 from dev.stack.map_extract import prepare_extract
 from dev.stack.processes import ProcessSpec, list_server_processes
+from dev.stack.sample_drivers import seed_drivers
 from dev.stack.seed import seed_customers
 from dev.stack.supervisor import Supervisor
 
@@ -41,3 +42,4 @@ def _prepare_data(app: Flask, stack: Stack) -> None:
     with app.app_context():
         upgrade()
         seed_customers()
+        seed_drivers(stack)

@@ -38,6 +38,8 @@ BLUEPRINT_MODULES = (
     "humula.dispatch.routes",
     "humula.dispatch.commands",
     "humula.tracking.routes",
+    "humula.sharing.routes",
+    "humula.sharing.page",
     "humula.routing.routes",
     "humula.payments.routes",
     "humula.wallet.routes",

@@ -19,6 +19,7 @@ from tests.support.sockets import SocketClient
 from tests.support.storage import reset_storage, save_vehicle_types
 
 pytest_plugins = [
+    "tests.support.drivers",
     "tests.support.payments",
     "tests.support.routing",
     "tests.support.openid",

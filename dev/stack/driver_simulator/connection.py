@@ -37,7 +37,6 @@ class DriverConnection:
         return self._socket is not None and self._socket.connected
 
     def open_socket(self) -> None:
-        self.close_socket()
         socket = socketio.Client(reconnection=False, handle_sigint=False)
         socket.on("chat:message", self._on_message, DRIVER_NAMESPACE)
         socket.connect(
@@ -51,10 +50,10 @@ class DriverConnection:
         self._socket = socket
 
     def close_socket(self) -> None:
-        if self._socket is not None:
-            # Without `abort`, the client waits for its reader thread.
-            self._socket.eio.disconnect(abort=True)
-            self._socket = None
+        if self._socket is not None and self._socket.connected:
+            # `disconnect()` waits 3 s for a close frame that the reader thread has consumed.
+            self._socket.eio.ws.abort()
+        self._socket = None
 
     def send_event(self, name: str, payload: JsonObject) -> JsonObject:
         if self._socket is None:

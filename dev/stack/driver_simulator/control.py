@@ -70,7 +70,7 @@ def set_fleet_online(body: OnlineRequest) -> JsonObject:
 
 @blueprint.get("/offers")
 def list_offers() -> JsonObject:
-    offers = {}
+    offers: dict[str, JsonObject] = {}
     for driver in _get_fleet().drivers:
         if driver.online and not driver.is_busy:
             offers |= {offer["id"]: offer for offer in driver.list_offers()}

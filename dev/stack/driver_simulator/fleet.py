@@ -102,7 +102,9 @@ class Fleet:
         try:
             if self.automatic:
                 self._autopilots[driver].run_tick()
-            elif not driver.paused and time.monotonic() - driver.position_sent_at > HEARTBEAT_SECONDS:
+            elif (
+                not driver.paused and time.monotonic() - driver.position_sent_at > HEARTBEAT_SECONDS
+            ):
                 driver.send_position()
         except (RefusalError, *CONNECTION_ERRORS) as error:
             # Another driver was first, or the server is restarting. The next tick tries again.

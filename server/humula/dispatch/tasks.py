@@ -33,7 +33,9 @@ def announce_offer(order_id: str) -> None:
     order = db.session.get(Order, UUID(order_id))
     if order is None or order.status is not OrderStatus.SEARCHING:
         return
-    drivers = find_nearest_available_drivers(order.pickup, order.vehicle_code, NOTIFIED_DRIVER_COUNT)
+    drivers = find_nearest_available_drivers(
+        order.pickup, order.vehicle_code, NOTIFIED_DRIVER_COUNT
+    )
     for driver in drivers:
         emit_event(OfferEvent(order_id=order.id), DRIVER_NAMESPACE, driver.driver_id)
 

@@ -4,6 +4,7 @@ from sqlalchemy import ForeignKey, false
 from sqlalchemy.orm import Mapped, mapped_column
 
 from humula.core.database import Base, CreationTime, UuidPrimaryKey
+from humula.drivers.plates import PlateParts, parse_plate
 from humula.vehicles.models import VehicleCode, VehicleType
 
 
@@ -21,6 +22,10 @@ class Driver(Base):
     plate: Mapped[str]
     vehicle_model: Mapped[str]
     rating_avg: Mapped[float | None]
+
+    @property
+    def plate_parts(self) -> PlateParts | None:
+        return parse_plate(self.plate)
 
 
 class DriverToken(Base):

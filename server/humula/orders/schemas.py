@@ -6,6 +6,7 @@ from pydantic import Field
 
 from humula.core.geo import Place
 from humula.core.schemas import Schema, Text
+from humula.drivers.plates import PlateParts
 from humula.orders.models import OrderPaymentStatus, PaymentMethod
 from humula.orders.status import OrderStatus
 from humula.payments.schemas import PaymentResult, PaymentSource
@@ -77,6 +78,7 @@ class OrderDriver(Schema):
     photo_url: str | None
     verified: bool
     plate: str
+    plate_parts: PlateParts | None
     vehicle_model: str
     rating_avg: float | None
 

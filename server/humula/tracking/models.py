@@ -17,7 +17,9 @@ class DriverLocation(Base):
     __table_args__ = (
         Index(None, "order_id", "recorded_at"),
         # Rows arrive in time order, so a block range index is enough for the retention task.
-        Index(None, "recorded_at", postgresql_using="brin", postgresql_with={"autosummarize": "on"}),
+        Index(
+            None, "recorded_at", postgresql_using="brin", postgresql_with={"autosummarize": "on"}
+        ),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, primary_key=True)

@@ -40,7 +40,12 @@ class _Sender(NamedTuple):
 
 _SENDERS = (
     select(
-        DriverToken.id, Driver.id, Driver.available, Driver.vehicle_code, Order.id, Order.customer_id
+        DriverToken.id,
+        Driver.id,
+        Driver.available,
+        Driver.vehicle_code,
+        Order.id,
+        Order.customer_id,
     )
     .join(Driver, Driver.id == DriverToken.driver_id)
     .outerjoin(Order, (Order.driver_id == Driver.id) & Order.status.in_(DRIVER_ACTIVE_STATUSES))
@@ -70,7 +75,9 @@ def relay_positions(submissions: list[Submission]) -> list[PositionOutcome]:
     return outcomes
 
 
-def build_location_event(driver_id: UUID, order_id: UUID, position: Position) -> DriverLocationEvent:
+def build_location_event(
+    driver_id: UUID, order_id: UUID, position: Position
+) -> DriverLocationEvent:
     return DriverLocationEvent(
         driver_id=driver_id,
         order_id=order_id,
@@ -83,7 +90,7 @@ def build_location_event(driver_id: UUID, order_id: UUID, position: Position) ->
 
 def _select_senders(token_ids: list[UUID]) -> dict[UUID, _Sender]:
     rows = db.session.connection().execute(_SENDERS, {"token_ids": token_ids})
-    return {token_id: _Sender(*values) for token_id, *values in rows}
+    return {row[0]: _Sender._make(row[1:]) for row in rows}
 
 
 def _classify_report(

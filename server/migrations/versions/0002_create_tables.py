@@ -29,6 +29,31 @@ def upgrade() -> None:
         sa.UniqueConstraint("phone", name=op.f("uq_auth_users_phone")),
     )
     op.create_table(
+        "driver_locations",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("lat", sa.Double(), nullable=False),
+        sa.Column("lng", sa.Double(), nullable=False),
+        sa.Column("heading", sa.Double(), nullable=False),
+        sa.Column("recorded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_driver_locations")),
+    )
+    with op.batch_alter_table("driver_locations", schema=None) as batch_op:
+        batch_op.create_index(
+            batch_op.f("ix_driver_locations_order_id_recorded_at"),
+            ["order_id", "recorded_at"],
+            unique=False,
+        )
+        batch_op.create_index(
+            batch_op.f("ix_driver_locations_recorded_at"),
+            ["recorded_at"],
+            unique=False,
+            postgresql_using="brin",
+            postgresql_with={"autosummarize": "on"},
+        )
+
+    op.create_table(
         "map_places",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column(
@@ -776,6 +801,15 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "share_links",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_share_links_order_id")),
+        sa.PrimaryKeyConstraint("order_id", name=op.f("pk_share_links")),
+        sa.UniqueConstraint("token", name=op.f("uq_share_links_token")),
+    )
+    op.create_table(
         "wallet_transactions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("customer_id", sa.Uuid(), nullable=False),
@@ -854,6 +888,7 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_wallet_transactions_customer_id_created_at_id"))
 
     op.drop_table("wallet_transactions")
+    op.drop_table("share_links")
     with op.batch_alter_table("photo_attachments", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_photo_attachments_photo_id"))
         batch_op.drop_index(batch_op.f("ix_photo_attachments_order_id"))
@@ -979,5 +1014,14 @@ def downgrade() -> None:
         )
 
     op.drop_table("map_places")
+    with op.batch_alter_table("driver_locations", schema=None) as batch_op:
+        batch_op.drop_index(
+            batch_op.f("ix_driver_locations_recorded_at"),
+            postgresql_using="brin",
+            postgresql_with={"autosummarize": "on"},
+        )
+        batch_op.drop_index(batch_op.f("ix_driver_locations_order_id_recorded_at"))
+
+    op.drop_table("driver_locations")
     op.drop_table("auth_users")
     op.drop_table("apple_revocations")

@@ -132,6 +132,24 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    revokeShareLink: build.mutation<RevokeShareLinkApiResponse, RevokeShareLinkApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.orderId}/share-link`,
+        method: 'DELETE',
+      }),
+    }),
+    getShareLink: build.query<GetShareLinkApiResponse, GetShareLinkApiArg>({
+      query: (queryArg) => ({ url: `/orders/${queryArg.orderId}/share-link` }),
+    }),
+    createShareLink: build.mutation<CreateShareLinkApiResponse, CreateShareLinkApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.orderId}/share-link`,
+        method: 'PUT',
+      }),
+    }),
+    getTracking: build.query<GetTrackingApiResponse, GetTrackingApiArg>({
+      query: (queryArg) => ({ url: `/orders/${queryArg.orderId}/tracking` }),
+    }),
     authorizePayment: build.mutation<AuthorizePaymentApiResponse, AuthorizePaymentApiArg>({
       query: (queryArg) => ({
         url: `/payments/authorize`,
@@ -340,6 +358,22 @@ export type ListMessagesApiArg = {
   orderId: string;
   cursor?: string | null;
   limit?: number;
+};
+export type RevokeShareLinkApiResponse = /** status 200 Successful response */ SharingState;
+export type RevokeShareLinkApiArg = {
+  orderId: string;
+};
+export type GetShareLinkApiResponse = /** status 200 Successful response */ SharingState;
+export type GetShareLinkApiArg = {
+  orderId: string;
+};
+export type CreateShareLinkApiResponse = /** status 200 Successful response */ SharedLink;
+export type CreateShareLinkApiArg = {
+  orderId: string;
+};
+export type GetTrackingApiResponse = /** status 200 Successful response */ Tracking;
+export type GetTrackingApiArg = {
+  orderId: string;
 };
 export type AuthorizePaymentApiResponse = /** status 200 Successful response */ AuthorizationResult;
 export type AuthorizePaymentApiArg = {
@@ -565,11 +599,18 @@ export type CancellationTerms = {
   freeUntil: string | null;
   lateFeeHalalas: number;
 };
+export type PlateParts = {
+  arabicDigits: string;
+  arabicLetters: string;
+  latinDigits: string;
+  latinLetters: string;
+};
 export type OrderDriver = {
   fullName: string;
   id: string;
   photoUrl: string | null;
   plate: string;
+  plateParts: PlateParts | null;
   ratingAvg: number | null;
   vehicleModel: string;
   verified: boolean;
@@ -676,6 +717,36 @@ export type MessagePage = {
   items: Message[];
   nextCursor: string | null;
   state: ChatState;
+};
+export type SharingState = {
+  url: string | null;
+};
+export type SharedLink = {
+  url: string;
+};
+export type Stop = 'pickup' | 'dropoff';
+export type ArrivalEstimate = {
+  destination: Stop;
+  distanceMeters: number;
+  durationSeconds: number;
+  /** Routing failed, so this is the straight line × 1.3. */
+  estimated: boolean;
+  /** An encoded polyline with precision 5. */
+  polyline: string;
+};
+export type DriverLocationEvent = {
+  driverId: string;
+  heading: number;
+  lat: number;
+  lng: number;
+  orderId: string;
+  recordedAt: string;
+};
+export type Tracking = {
+  estimate: ArrivalEstimate | null;
+  position: DriverLocationEvent | null;
+  /** Before the first position, the time since assignment. Null without a driver. */
+  positionAgeSeconds: number | null;
 };
 export type PaymentStatus =
   | 'pending'
@@ -809,6 +880,9 @@ export type MessagesReadEvent = {
   orderId: string;
   readAt: string;
 };
+export type OfferEvent = {
+  orderId: string;
+};
 export type OrderStatusEvent = {
   orderId: string;
   previousStatus: OrderStatus;
@@ -821,12 +895,35 @@ export type WalletUpdatedEvent = {
 export type ServerEvents = {
   'chat:message': Message;
   'chat:read': MessagesReadEvent;
+  'driver:location': DriverLocationEvent;
+  'driver:offer': OfferEvent;
   'order:status': OrderStatusEvent;
   'wallet:updated': WalletUpdatedEvent;
 };
 export type OrderReceivedRequest = {
   orderId: string;
   version: number;
+};
+export type PositionOutcome =
+  | 'accepted'
+  | 'stale'
+  | 'repeated'
+  | 'out_of_order'
+  | 'wrong_order'
+  | 'unavailable'
+  | 'unauthorized';
+export type PositionAcknowledgement = {
+  outcome: PositionOutcome;
+};
+export type PositionReport = {
+  /** The time from the fix to sending it. */
+  ageSeconds: number;
+  heading: number;
+  lat: number;
+  lng: number;
+  orderId?: string | null;
+  /** By the driver's clock, which may be wrong. */
+  recordedAt: string;
 };
 export type ReadMessagesRequest = {
   lastMessageId?: string | null;

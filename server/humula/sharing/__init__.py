@@ -1,0 +1,1 @@
+"""A revocable link to a page on which anyone can follow a move."""

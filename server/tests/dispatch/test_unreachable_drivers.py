@@ -1,0 +1,77 @@
+from threading import Event
+
+from dev.stack.isolation import delete_redis_keys
+from humula.core.database import db
+from humula.dispatch.tasks import release_unreachable_drivers
+from humula.orders.status import OrderStatus
+from tests.support.drivers import create_driver_order, send_position
+from tests.support.factories import create_driver_token
+from tests.support.sockets import EVENT_TIMEOUT_SECONDS
+
+
+def unverify_driver(driver):
+    driver.verified = False
+    db.session.commit()
+
+
+def test_ten_minutes_without_a_position_restart_the_search(assigned_order, driver, clock):
+    clock.advance(minutes=1)
+    send_position(driver)
+    clock.advance(minutes=10)
+
+    release_unreachable_drivers.run()
+
+    assert (assigned_order.status, assigned_order.driver_id) == (OrderStatus.SEARCHING, None)
+
+
+def test_new_driver_has_ten_minutes_for_the_first_position(assigned_order, clock):
+    clock.advance(minutes=9, seconds=59)
+
+    release_unreachable_drivers.run()
+
+    assert assigned_order.status is OrderStatus.ASSIGNED
+
+
+def test_emptying_redis_keeps_a_healthy_order_assigned(assigned_order, driver, clock, stack):
+    clock.advance(minutes=20)
+    send_position(driver)
+    delete_redis_keys(stack.redis_namespace)
+
+    release_unreachable_drivers.run()
+
+    assert assigned_order.status is OrderStatus.ASSIGNED
+
+
+def test_silent_driver_keeps_an_order_after_the_pickup(customer, driver, clock):
+    order = create_driver_order(customer, driver, OrderStatus.IN_TRANSIT)
+    clock.advance(hours=1)
+
+    release_unreachable_drivers.run()
+
+    assert order.status is OrderStatus.IN_TRANSIT
+
+
+def test_unverifying_a_driver_restarts_the_search(assigned_order, driver):
+    unverify_driver(driver)
+
+    release_unreachable_drivers.run()
+
+    assert assigned_order.status is OrderStatus.SEARCHING
+
+
+def test_unverified_driver_cannot_read_their_order(assigned_order, driver, driver_client):
+    unverify_driver(driver)
+
+    assert driver_client.get("/driver/orders/active").status_code == 403
+
+
+def test_unverified_driver_in_transit_loses_their_socket(customer, driver, connect_socket):
+    create_driver_order(customer, driver, OrderStatus.IN_TRANSIT)
+    disconnected = Event()
+    socket = connect_socket(create_driver_token(driver), "/driver")
+    socket.client.on("disconnect", lambda _reason: disconnected.set(), "/driver")
+    unverify_driver(driver)
+
+    release_unreachable_drivers.run()
+
+    assert disconnected.wait(EVENT_TIMEOUT_SECONDS)
