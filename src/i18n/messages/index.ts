@@ -1,2 +1,3 @@
 export { common } from './common';
+export { price } from './price';
 export { units } from './units';

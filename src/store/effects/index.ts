@@ -1,6 +1,7 @@
 import type { Effect } from '../types';
 import { applyLanguage } from './language';
 import { monitorNetwork } from './network';
+import { refreshOrders } from './orders';
 import { manageSession } from './session';
 import { manageSocket } from './socket';
 
@@ -8,5 +9,6 @@ export const EFFECTS: readonly Effect[] = [
   applyLanguage,
   monitorNetwork,
   manageSocket,
+  refreshOrders,
   manageSession,
 ];
