@@ -21,12 +21,16 @@ from humula.orders.queries import find_active_order
 from humula.payments import erasure as payments_erasure
 from humula.photos import erasure as photos_erasure
 from humula.places import erasure as places_erasure
+from humula.sharing import erasure as sharing_erasure
+from humula.tracking import erasure as tracking_erasure
 from humula.wallet.service import get_balance, has_pending_refund, has_pending_top_up
 
 # One for each feature that stores personal data.
 ERASURE_MODULES = (
     chat_erasure,
     places_erasure,
+    sharing_erasure,
+    tracking_erasure,
     orders_erasure,
     notifications_erasure,
     photos_erasure,
