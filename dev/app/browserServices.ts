@@ -6,6 +6,7 @@ import { browserLocation } from './browserLocation';
 import { browserNetwork } from './browserNetwork';
 import { browserSecureStorage } from './browserSecureStorage';
 import { devConfig } from './config';
+import { popupSignInBrowser } from './popupSignInBrowser';
 import { previewMap } from './previewMap';
 
 export function createBrowserServices(): Services {
@@ -18,6 +19,7 @@ export function createBrowserServices(): Services {
     map: previewMap,
     network: browserNetwork,
     secureStorage: browserSecureStorage,
+    signInBrowser: popupSignInBrowser,
     socket,
   };
 }

@@ -52,6 +52,15 @@ export const mapColors = {
   label: '#78766F',
 } as const;
 
+export const skylineColors = { sun: '#FFD9C7', building: '#FBDCCB', road: '#F5C9B1' } as const;
+
+export const googleColors = {
+  red: '#EA4335',
+  blue: '#4285F4',
+  yellow: '#FBBC05',
+  green: '#34A853',
+} as const;
+
 export const fonts = {
   regular: 'IBMPlexSansArabic_400Regular',
   semibold: 'IBMPlexSansArabic_600SemiBold',

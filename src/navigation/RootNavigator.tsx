@@ -12,6 +12,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 import { customerScreens } from './customerScreens';
 import { linking } from './linking';
 import { navigationRef } from './navigationRef';
+import { profileSetupScreen, signInScreens } from './signInScreens';
 import { Stack } from './stack';
 
 const THEME: Theme = {
@@ -45,6 +46,8 @@ export function RootNavigator() {
     >
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
+          {stage.name === 'signedOut' && signInScreens}
+          {stage.name === 'profileSetup' && profileSetupScreen}
           {stage.name === 'ready' && customerScreens}
         </Stack.Navigator>
       </BottomSheetModalProvider>

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { PendingCode } from '@/features/auth/code';
+
 export type TabParams = {
   Home: undefined;
   Orders: undefined;
@@ -13,6 +15,8 @@ type OrderParams = { orderId: string };
 export type StackParams = {
   // Sign-in
   SignIn: undefined;
+  Phone: undefined;
+  Code: PendingCode;
   ProfileSetup: undefined;
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;

@@ -15,6 +15,7 @@ export interface Services {
   map: MapService;
   network: NetworkService;
   secureStorage: SecureStorage;
+  signInBrowser: SignInBrowser;
   socket: SocketService;
 }
 
@@ -49,4 +50,9 @@ export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
   removeItem(key: string): Promise<void>;
+}
+
+export interface SignInBrowser {
+  /** Resolves to the URL that returned to the app, or to null if the customer closed the page. */
+  openSession(url: string): Promise<string | null>;
 }

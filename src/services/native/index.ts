@@ -7,6 +7,7 @@ import { nativeLocation } from './location';
 import { nativeMap } from './map';
 import { nativeNetwork } from './network';
 import { nativeSecureStorage } from './secureStorage';
+import { nativeSignInBrowser } from './signInBrowser';
 
 export function createNativeServices(config: AppConfig): Services {
   const socket = createSocketService(config.apiUrl);
@@ -18,6 +19,7 @@ export function createNativeServices(config: AppConfig): Services {
     map: nativeMap,
     network: nativeNetwork,
     secureStorage: nativeSecureStorage,
+    signInBrowser: nativeSignInBrowser,
     socket,
   };
 }

@@ -1,4 +1,5 @@
 import type { Effect } from '../types';
+import { retryRevocation, saveProfileLanguage } from './account';
 import { applyLanguage } from './language';
 import { monitorNetwork } from './network';
 import { refreshOrders } from './orders';
@@ -7,6 +8,8 @@ import { manageSocket } from './socket';
 
 export const EFFECTS: readonly Effect[] = [
   applyLanguage,
+  saveProfileLanguage,
+  retryRevocation,
   monitorNetwork,
   manageSocket,
   refreshOrders,

@@ -70,6 +70,7 @@ export function createFakeServices({ token }) {
     },
     network: createFakeNetwork(),
     secureStorage: createFakeSecureStorage(token),
+    signInBrowser: { openSession: async () => null },
     socket: createFakeSocket(),
   };
 }

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice, TextField } from '@/components/ui';
+import type { useNameForm } from '@/hooks/account/useNameForm';
+
+const MAX_NAME_LENGTH = 100;
+
+export function NameField({ form }: { form: ReturnType<typeof useNameForm> }) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <TextField
+        label={t('account.name.label')}
+        icon="person-outline"
+        hint={t('account.name.hint')}
+        error={form.fieldError}
+        value={form.name}
+        onChangeText={form.setName}
+        onSubmitEditing={form.submit}
+        maxLength={MAX_NAME_LENGTH}
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+        returnKeyType="done"
+      />
+      {form.errorMessage && <Notice message={form.errorMessage} />}
+    </>
+  );
+}

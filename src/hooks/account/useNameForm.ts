@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getErrorMessage } from '@/features/errors/apiError';
+import { useLanguage } from '@/i18n/useLanguage';
+import { useSaveProfileMutation } from '@/store/api/profileApi';
+
+/** Saves the name with the app's current language. The first save creates the profile. */
+export function useNameForm(initialName: string, onSaved?: () => void) {
+  const { t } = useTranslation();
+  const { language } = useLanguage();
+  const [saveProfile, { isLoading: isSaving, error }] = useSaveProfileMutation();
+  const [name, setName] = useState(initialName);
+  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const fullName = name.trim();
+
+  async function submit() {
+    setHasSubmitted(true);
+    if (!fullName || isSaving) return;
+    const { data } = await saveProfile({ profileRequest: { fullName, language } });
+    if (data) onSaved?.();
+  }
+
+  return {
+    name,
+    setName,
+    submit,
+    isSaving,
+    fieldError: hasSubmitted && !fullName ? t('account.name.required') : undefined,
+    errorMessage: error && getErrorMessage(error, t),
+  };
+}

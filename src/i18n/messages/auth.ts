@@ -1,0 +1,68 @@
+import { defineMessages } from '../defineMessages';
+
+export const auth = defineMessages(
+  {
+    headline: 'Move anything, today',
+    tagline: 'Verified drivers, and the full price before you confirm.',
+    continueWithPhone: 'Continue with phone',
+    continueWithApple: 'Continue with Apple',
+    continueWithGoogle: 'Continue with Google',
+    agreement: 'By continuing, you accept our',
+    phone: {
+      title: 'What is your number?',
+      message: 'We will text you a code to sign in or create your account.',
+      label: 'Mobile number',
+      invalid: 'Enter a Saudi mobile number: 9 digits, starting with 5.',
+      submit: 'Send code',
+    },
+    code: {
+      title: 'Enter the code',
+      message: 'We texted 6 digits to {{phone}}',
+      label: 'Verification code',
+      verifying: 'Checking the code',
+      resend: 'Send a new code',
+      resendIn_one: 'New code available in 1 second',
+      resendIn_other: 'New code available in {{count}} seconds',
+    },
+    setup: {
+      title: 'Welcome to Humula',
+      message: 'Tell us your name, and you are ready to book.',
+      language: 'Preferred language',
+      submit: 'Get started',
+    },
+  },
+  {
+    headline: 'انقل أي شيء، اليوم',
+    tagline: 'سائقون موثّقون، والسعر كامل قبل التأكيد.',
+    continueWithPhone: 'المتابعة برقم الجوال',
+    continueWithApple: 'المتابعة باستخدام Apple',
+    continueWithGoogle: 'المتابعة باستخدام Google',
+    agreement: 'بالمتابعة، أنت توافق على',
+    phone: {
+      title: 'ما رقم جوالك؟',
+      message: 'نرسل لك رمز تحقق للدخول أو لإنشاء حسابك.',
+      label: 'رقم الجوال',
+      invalid: 'أدخل رقم جوال سعودي من 9 أرقام يبدأ بـ 5.',
+      submit: 'أرسل الرمز',
+    },
+    code: {
+      title: 'أدخل رمز التحقق',
+      message: 'أرسلنا رمزًا من 6 أرقام إلى {{phone}}',
+      label: 'رمز التحقق',
+      verifying: 'جارٍ التحقق من الرمز',
+      resend: 'أرسل رمزًا جديدًا',
+      resendIn_zero: 'يمكنك طلب رمز جديد الآن',
+      resendIn_one: 'يمكنك طلب رمز جديد بعد ثانية',
+      resendIn_two: 'يمكنك طلب رمز جديد بعد ثانيتين',
+      resendIn_few: 'يمكنك طلب رمز جديد بعد {{count}} ثوانٍ',
+      resendIn_many: 'يمكنك طلب رمز جديد بعد {{count}} ثانية',
+      resendIn_other: 'يمكنك طلب رمز جديد بعد {{count}} ثانية',
+    },
+    setup: {
+      title: 'حيّاك في حمولة',
+      message: 'اكتب اسمك، وتصير جاهزًا للطلب.',
+      language: 'اللغة المفضلة',
+      submit: 'ابدأ',
+    },
+  },
+);

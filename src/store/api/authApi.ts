@@ -1,0 +1,9 @@
+import { generatedApi } from './generated';
+
+export const {
+  useLazyGetProviderClientQuery,
+  useSendPhoneCodeMutation,
+  useSignInWithAppleMutation,
+  useSignInWithGoogleMutation,
+  useSignInWithPhoneMutation,
+} = generatedApi;
