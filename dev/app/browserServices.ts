@@ -4,6 +4,7 @@ import type { Services } from '@/services/types';
 import { browserLayout } from './browserLayout';
 import { browserLocation } from './browserLocation';
 import { browserNetwork } from './browserNetwork';
+import { browserPhotos } from './browserPhotos';
 import { browserSecureStorage } from './browserSecureStorage';
 import { devConfig } from './config';
 import { popupSignInBrowser } from './popupSignInBrowser';
@@ -18,6 +19,7 @@ export function createBrowserServices(): Services {
     location: browserLocation,
     map: previewMap,
     network: browserNetwork,
+    photos: browserPhotos,
     secureStorage: browserSecureStorage,
     signInBrowser: popupSignInBrowser,
     socket,

@@ -1,3 +1,6 @@
+import { VehicleChoiceScreen } from '@/screens/VehicleChoiceScreen';
+import { VehicleGuideScreen } from '@/screens/VehicleGuideScreen';
+
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
 
@@ -8,7 +11,8 @@ export const customerScreens = (
 
     {/* Stops */}
 
-    {/* Vehicle */}
+    <Stack.Screen name="VehicleChoice" component={VehicleChoiceScreen} />
+    <Stack.Screen name="VehicleGuide" component={VehicleGuideScreen} />
 
     {/* Confirmation */}
 

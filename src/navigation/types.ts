@@ -25,6 +25,7 @@ export type StackParams = {
   /** With `isEditing`, confirming the point goes back instead of to the next step. */
   LocationPicker: { stop: 'pickup' | 'dropoff'; isEditing?: boolean };
   VehicleChoice: undefined;
+  VehicleGuide: undefined;
   Review: undefined;
 
   // Live order

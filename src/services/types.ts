@@ -5,6 +5,7 @@ import type { Coordinates } from '@/features/map/coordinates';
 
 import type { AppConfig } from './config';
 import type { MapService } from './map';
+import type { PhotoService } from './photos';
 import type { SocketService } from './socket';
 
 export interface Services {
@@ -14,6 +15,7 @@ export interface Services {
   location: LocationService;
   map: MapService;
   network: NetworkService;
+  photos: PhotoService;
   secureStorage: SecureStorage;
   signInBrowser: SignInBrowser;
   socket: SocketService;

@@ -23,13 +23,17 @@ export function RouteStops({ pickup, dropoff, compact }: RouteStopsProps) {
   );
 }
 
+export function StopMark({ kind }: { kind: 'pickup' | 'dropoff' }) {
+  const { t } = useTranslation();
+  return <View role="img" aria-label={t(`common.${kind}`)} style={[styles.mark, styles[kind]]} />;
+}
+
 function StopRow(props: { kind: 'pickup' | 'dropoff'; stop: Stop; compact?: boolean }) {
   const { kind, stop, compact } = props;
-  const { t } = useTranslation();
   return (
     <View style={styles.row}>
       <View style={styles.rail}>
-        <View role="img" aria-label={t(`common.${kind}`)} style={[styles.mark, styles[kind]]} />
+        <StopMark kind={kind} />
         {kind === 'pickup' && <View style={styles.line} />}
       </View>
       <View style={[styles.text, kind === 'pickup' && styles.pickupText]}>

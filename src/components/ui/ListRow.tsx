@@ -12,6 +12,7 @@ interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'>
   title: string;
   titleColor?: ColorName;
   subtitle?: string | null;
+  subtitleLineCount?: number;
   icon?: IconName;
   tone?: Tone;
   /** Takes the icon's position. */
@@ -22,7 +23,7 @@ interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'>
   disabled?: boolean;
 }
 
-export function ListRow(props: ListRowProps) {
+export function ListRow({ subtitleLineCount, ...props }: ListRowProps) {
   const { title, titleColor, subtitle, icon, tone, leading, trailing, onPress, ...control } = props;
   const chevron = onPress && <Icon name="chevron-forward" size={20} color="textSecondary" />;
   const content = (
@@ -33,7 +34,7 @@ export function ListRow(props: ListRowProps) {
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
             {subtitle}
           </Text>
         ) : null}

@@ -11,7 +11,7 @@ import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, radii, shadows, spacing } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
 import { PanelHandle } from './Panel';
@@ -61,7 +61,7 @@ export function Sheet({ visible, onClose, title, children }: SheetProps) {
       stackBehavior="push"
       topInset={insets.top + spacing.lg}
       backdropComponent={Backdrop}
-      backgroundComponent={Background}
+      backgroundComponent={SheetBackground}
       handleComponent={PanelHandle}
       onDismiss={() => visible && onClose()}
     >
@@ -110,7 +110,7 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-function Background({ style }: BottomSheetBackgroundProps) {
+export function SheetBackground({ style }: BottomSheetBackgroundProps) {
   return <View style={[style, styles.background]} />;
 }
 
@@ -119,6 +119,7 @@ const styles = StyleSheet.create({
     borderTopStartRadius: radii.sheet,
     borderTopEndRadius: radii.sheet,
     backgroundColor: colors.background,
+    boxShadow: shadows.sheet,
     pointerEvents: 'none',
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.gutter },

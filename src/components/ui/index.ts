@@ -17,6 +17,7 @@ export * from './ListRow';
 export * from './Notice';
 export * from './Panel';
 export * from './Pressable';
+export * from './ProgressBar';
 export * from './ProgressSteps';
 export * from './RadioMark';
 export * from './Screen';

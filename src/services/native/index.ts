@@ -6,6 +6,7 @@ import { nativeLayout } from './layout';
 import { nativeLocation } from './location';
 import { nativeMap } from './map';
 import { nativeNetwork } from './network';
+import { nativePhotos } from './photos';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeSignInBrowser } from './signInBrowser';
 
@@ -18,6 +19,7 @@ export function createNativeServices(config: AppConfig): Services {
     location: nativeLocation,
     map: nativeMap,
     network: nativeNetwork,
+    photos: nativePhotos,
     secureStorage: nativeSecureStorage,
     signInBrowser: nativeSignInBrowser,
     socket,

@@ -2,6 +2,7 @@ import {
   type BaseQueryFn,
   type FetchArgs,
   fetchBaseQuery,
+  type FetchBaseQueryArgs,
   type FetchBaseQueryError,
 } from '@reduxjs/toolkit/query';
 
@@ -17,12 +18,15 @@ import type { ErrorResponse } from './generated';
 // RootState would be a circular type here, since it contains the API's own state.
 type RequestState = { session: SessionState; settings: SettingsState };
 
-export const baseQuery: BaseQueryFn<FetchArgs, unknown, ApiError> = async (args, api, options) => {
+type BaseQuery = BaseQueryFn<FetchArgs, unknown, ApiError, Pick<FetchBaseQueryArgs, 'fetchFn'>>;
+
+export const baseQuery: BaseQuery = async (args, api, options) => {
   const getState = api.getState as () => RequestState;
   const { session, settings } = getState();
   const sendRequest = fetchBaseQuery({
     baseUrl: (api.extra as ThunkExtra).services.config.apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
+    fetchFn: options?.fetchFn,
     prepareHeaders(headers) {
       headers.set('Accept-Language', settings.language);
       if (session.token) headers.set('Authorization', `Bearer ${session.token}`);

@@ -1,6 +1,8 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Place, VehicleCode } from '../api/generated';
+import { MAX_PHOTO_COUNT } from '@/constants/photos';
+
+import type { ItemCode, Place, VehicleCode } from '../api/generated';
 import { userDataCleared } from './session';
 
 export interface BookingDraft {
@@ -34,6 +36,17 @@ export const bookingDraftSlice = createSlice({
       ...state,
       ...payload,
     }),
+    itemCountChanged(state, { payload }: PayloadAction<{ code: ItemCode; count: number }>) {
+      if (payload.count > 0) state.itemCounts[payload.code] = payload.count;
+      else delete state.itemCounts[payload.code];
+    },
+    /** An upload can finish after its screen has closed and the draft has changed. */
+    photoAdded(state, { payload }: PayloadAction<string>) {
+      if (state.photoIds.length < MAX_PHOTO_COUNT) state.photoIds.push(payload);
+    },
+    photoRemoved(state, { payload }: PayloadAction<string>) {
+      state.photoIds = state.photoIds.filter((photoId) => photoId !== payload);
+    },
     /** Starts again from `payload`, or from nothing. */
     draftReplaced: (_, { payload }: PayloadAction<Partial<BookingDraft>>) => ({
       ...initialState,
@@ -44,5 +57,6 @@ export const bookingDraftSlice = createSlice({
   selectors: { selectDraft: (state) => state },
 });
 
-export const { draftUpdated, draftReplaced } = bookingDraftSlice.actions;
+export const { draftUpdated, itemCountChanged, photoAdded, photoRemoved, draftReplaced } =
+  bookingDraftSlice.actions;
 export const { selectDraft } = bookingDraftSlice.selectors;

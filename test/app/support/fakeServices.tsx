@@ -69,6 +69,11 @@ export function createFakeServices({ token }) {
       Line: (props) => <View testID="route-line" {...props} />,
     },
     network: createFakeNetwork(),
+    photos: {
+      pickPhotos: jest.fn(async () => [{ uri: 'file:///sofa.heic', width: 4032, height: 3024 }]),
+      shrinkPhoto: async ({ uri }) => `${uri}.jpg`,
+      sendFile: jest.fn((request) => fetch(request)),
+    },
     secureStorage: createFakeSecureStorage(token),
     signInBrowser: { openSession: async () => null },
     socket: createFakeSocket(),

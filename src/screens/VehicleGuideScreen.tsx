@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, ErrorState, Screen, Skeleton } from '@/components/ui';
+import { ItemCatalogForm } from '@/components/vehicles/ItemCatalogForm';
+import { RecommendationSummary } from '@/components/vehicles/RecommendationSummary';
+import { useVehicleGuide } from '@/hooks/vehicles/useVehicleGuide';
+
+export function VehicleGuideScreen() {
+  const { t } = useTranslation();
+  const guide = useVehicleGuide();
+  const { catalogQuery, result, vehicleCode } = guide;
+  const hasItems = result.itemCount > 0;
+
+  const footer = (
+    <>
+      {hasItems && (
+        <RecommendationSummary
+          recommendation={result.recommendation}
+          totalHalalas={guide.totalHalalas}
+          error={result.error}
+          onRetry={result.refetch}
+        />
+      )}
+      <Button
+        label={vehicleCode ? t(`vehicles.guide.choose.${vehicleCode}`) : t('common.continue')}
+        disabled={!vehicleCode}
+        busy={result.isOutdated}
+        onPress={guide.chooseVehicle}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('vehicles.guide.title')}
+      headerAction={
+        hasItems && (
+          <Button
+            variant="link"
+            label={t('vehicles.guide.clear')}
+            onPress={() => guide.setItemCounts({})}
+          />
+        )
+      }
+      footer={catalogQuery.data && footer}
+      footerNote={hasItems ? undefined : t('vehicles.guide.emptyNote')}
+    >
+      {catalogQuery.data ? (
+        <ItemCatalogForm
+          catalog={catalogQuery.data}
+          itemCounts={guide.itemCounts}
+          selectedHomeSize={guide.selectedHomeSize}
+          onHomeSizeSelect={(size) => guide.setItemCounts(size.itemCounts)}
+          onCountChange={guide.setItemCount}
+        />
+      ) : catalogQuery.isError ? (
+        <ErrorState error={catalogQuery.error} onRetry={catalogQuery.refetch} />
+      ) : (
+        <>
+          <Skeleton height={84} />
+          <Skeleton height={420} />
+        </>
+      )}
+    </Screen>
+  );
+}

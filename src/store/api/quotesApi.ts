@@ -1,0 +1,4 @@
+import { generatedApi } from './generated';
+
+export const { useGetItemCatalogQuery, useGetQuoteQuery, useGetVehicleRecommendationQuery } =
+  generatedApi;
