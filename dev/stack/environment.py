@@ -81,4 +81,12 @@ def build_environment(stack: Stack) -> dict[str, str]:
         "VALHALLA_URL": f"http://127.0.0.1:{stack.ports.valhalla}",
         # Photos
         "PHOTO_DIRECTORY": str(stack.data_directory / "photos"),
+        # Invoices and support
+        "SELLER_NAME_AR": "شركة حمولة للنقل",
+        "SELLER_NAME_EN": "Humula Transport Company",
+        "SELLER_ADDRESS_AR": "طريق الملك فهد، حي العليا، الرياض",
+        "SELLER_ADDRESS_EN": "King Fahd Road, Al Olaya, Riyadh",
+        "SELLER_VAT_NUMBER": "300000000000003",
+        "SUPPORT_PHONE": "+966 11 000 0000",
+        "SUPPORT_EMAIL": "support@humula.test",
     }

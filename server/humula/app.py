@@ -51,6 +51,10 @@ BLUEPRINT_MODULES = (
     "humula.pricing.routes",
     "humula.orders.routes",
     "humula.orders.commands",
+    "humula.orders.rating_routes",
+    "humula.invoices.routes",
+    "humula.support.routes",
+    "humula.support.commands",
 )
 
 # Importing each registers its socket handlers, signal receivers or tasks.
@@ -64,6 +68,7 @@ HANDLER_MODULES = (
     "humula.tracking.sockets",
     "humula.tracking.tasks",
     "humula.photos.tasks",
+    "humula.invoices.service",
     "humula.orders.tasks",
     "humula.orders.payment_results",
 )

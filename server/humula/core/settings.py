@@ -4,10 +4,19 @@ from pathlib import Path
 from typing import Annotated, Literal, cast
 
 from flask import current_app
-from pydantic import Field, PositiveInt, SecretStr, ValidationError
+from pydantic import AfterValidator, Field, PositiveInt, SecretStr, ValidationError
 from pydantic_settings import BaseSettings
 
 SigningKey = Annotated[SecretStr, Field(min_length=32)]
+
+# Readers of the invoice's QR code disagree on how a longer field states its length.
+MAX_SELLER_NAME_BYTES = 127
+
+
+def _limit_seller_name(name: str) -> str:
+    if not 0 < len(name.encode()) <= MAX_SELLER_NAME_BYTES:
+        raise ValueError(f"must be 1 to {MAX_SELLER_NAME_BYTES} bytes in UTF-8")
+    return name
 
 
 class Settings(BaseSettings):
@@ -64,6 +73,15 @@ class Settings(BaseSettings):
 
     # Photos
     photo_directory: Path
+
+    # Invoices and support
+    seller_name_ar: Annotated[str, AfterValidator(_limit_seller_name)]
+    seller_name_en: str
+    seller_address_ar: str
+    seller_address_en: str
+    seller_vat_number: str = Field(pattern=r"^3[0-9]{13}3$")
+    support_phone: str
+    support_email: str
 
 
 def load_settings() -> Settings:

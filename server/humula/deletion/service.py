@@ -21,7 +21,9 @@ from humula.orders.queries import find_active_order
 from humula.payments import erasure as payments_erasure
 from humula.photos import erasure as photos_erasure
 from humula.places import erasure as places_erasure
+from humula.ratings import erasure as ratings_erasure
 from humula.sharing import erasure as sharing_erasure
+from humula.support import erasure as support_erasure
 from humula.tracking import erasure as tracking_erasure
 from humula.wallet.service import get_balance, has_pending_refund, has_pending_top_up
 
@@ -33,6 +35,8 @@ ERASURE_MODULES = (
     tracking_erasure,
     orders_erasure,
     notifications_erasure,
+    ratings_erasure,
+    support_erasure,
     photos_erasure,
     payments_erasure,
     customers_erasure,

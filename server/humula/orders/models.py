@@ -24,6 +24,7 @@ from humula.orders.status import (
     UNDELIVERED_STATUSES,
     OrderStatus,
 )
+from humula.ratings.models import Rating
 from humula.vehicles.models import VehicleCode, VehicleType
 
 
@@ -135,7 +136,10 @@ class Order(Base):
     completed_at: Mapped[datetime | None]
     ended_at: Mapped[datetime | None]
 
+    rating_prompted: Mapped[bool] = mapped_column(default=False)
+
     driver: Mapped[Driver | None] = relationship()
+    rating: Mapped[Rating | None] = relationship(viewonly=True)
     timeline: Mapped[list["OrderStatusChange"]] = relationship(order_by="OrderStatusChange.id")
 
     @property

@@ -27,7 +27,7 @@ from humula.routing.schemas import Route
 _CUSTOMER_ORDERS = (
     select(Order)
     .where(Order.customer_id == bindparam("customer_id"))
-    .options(joinedload(Order.driver), joinedload(Order.timeline))
+    .options(joinedload(Order.driver), joinedload(Order.rating), joinedload(Order.timeline))
     .execution_options(populate_existing=True)
 )
 _ORDER_BY_ID = _CUSTOMER_ORDERS.where(Order.id == bindparam("order_id"))
@@ -42,7 +42,7 @@ def list_orders(customer_id: UUID, query: PageQuery) -> OrderPage:
     statement = (
         select(Order)
         .where(Order.customer_id == customer_id, Order.status.not_in(INTERNAL_STATUSES))
-        .options(defer(Order.polyline))
+        .options(defer(Order.polyline), joinedload(Order.rating))
     )
     orders, next_cursor = fetch_page(statement, Order.created_at, Order.id, query)
     return OrderPage(items=list(map(OrderSummary.model_validate, orders)), next_cursor=next_cursor)

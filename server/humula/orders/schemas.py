@@ -12,6 +12,7 @@ from humula.orders.status import OrderStatus
 from humula.payments.schemas import PaymentResult, PaymentSource
 from humula.photos.schemas import PhotoIds
 from humula.pricing.schemas import CountedItem, ItemCounts, LoaderCount, Price
+from humula.ratings.schemas import OrderRating
 from humula.routing.schemas import Route
 from humula.vehicles.models import VehicleCode
 
@@ -65,6 +66,8 @@ class OrderSummary(Schema):
     payment_status: OrderPaymentStatus
     created_at: datetime
     completed_at: datetime | None
+    rating: OrderRating | None
+    rating_prompted: bool
 
 
 class OrderPage(Schema):

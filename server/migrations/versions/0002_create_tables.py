@@ -54,6 +54,13 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "invoice_counter",
+        sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
+        sa.Column("last_number", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint("id = 1", name=op.f("ck_invoice_counter_single_row")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_invoice_counter")),
+    )
+    op.create_table(
         "map_places",
         sa.Column("id", sa.Integer(), autoincrement=False, nullable=False),
         sa.Column(
@@ -404,6 +411,7 @@ def upgrade() -> None:
         sa.Column("assigned_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("completed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rating_prompted", sa.Boolean(), nullable=False),
         sa.CheckConstraint(
             "(status NOT IN ('assigned', 'arrived_pickup', 'loading', 'in_transit')) OR driver_id IS NOT NULL",
             name=op.f("ck_orders_driver_assigned"),
@@ -596,6 +604,25 @@ def upgrade() -> None:
             unique=False,
         )
 
+    op.create_table(
+        "invoices",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.BigInteger(), nullable=False),
+        sa.Column("issued_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("seller_name_ar", sa.Text(), nullable=False),
+        sa.Column("seller_name_en", sa.Text(), nullable=False),
+        sa.Column("seller_address_ar", sa.Text(), nullable=False),
+        sa.Column("seller_address_en", sa.Text(), nullable=False),
+        sa.Column("seller_vat_number", sa.Text(), nullable=False),
+        sa.Column("lines", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("taxable_halalas", sa.Integer(), nullable=False),
+        sa.Column("vat_halalas", sa.Integer(), nullable=False),
+        sa.Column("total_halalas", sa.Integer(), nullable=False),
+        sa.Column("qr_code", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_invoices_order_id")),
+        sa.PrimaryKeyConstraint("order_id", name=op.f("pk_invoices")),
+        sa.UniqueConstraint("number", name=op.f("uq_invoices_number")),
+    )
     op.create_table(
         "order_status_changes",
         sa.Column("id", sa.BigInteger(), nullable=False),
@@ -801,6 +828,64 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "ratings",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("driver_id", sa.Uuid(), nullable=False),
+        sa.Column("stars", sa.Integer(), nullable=False),
+        sa.Column("review", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint("stars BETWEEN 1 AND 5", name=op.f("ck_ratings_stars")),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_ratings_customer_id")
+        ),
+        sa.ForeignKeyConstraint(["driver_id"], ["drivers.id"], name=op.f("fk_ratings_driver_id")),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_ratings_order_id")),
+        sa.PrimaryKeyConstraint("order_id", name=op.f("pk_ratings")),
+    )
+    with op.batch_alter_table("ratings", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_ratings_customer_id"), ["customer_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_ratings_driver_id"), ["driver_id"], unique=False)
+
+    op.create_table(
+        "reports",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("client_report_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "damage",
+                "missing_item",
+                "not_delivered",
+                "extra_charge",
+                "other",
+                name="reportcategory",
+                native_enum=False,
+                create_constraint=True,
+                length=32,
+            ),
+            nullable=False,
+        ),
+        sa.Column("description", sa.Text(), nullable=False),
+        sa.Column("resolution", sa.Text(), nullable=True),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("resolved_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_reports_customer_id")
+        ),
+        sa.ForeignKeyConstraint(["order_id"], ["orders.id"], name=op.f("fk_reports_order_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
+        sa.UniqueConstraint(
+            "order_id", "client_report_id", name=op.f("uq_reports_order_id_client_report_id")
+        ),
+    )
+    with op.batch_alter_table("reports", schema=None) as batch_op:
+        batch_op.create_index(batch_op.f("ix_reports_customer_id"), ["customer_id"], unique=False)
+        batch_op.create_index(batch_op.f("ix_reports_resolved_at"), ["resolved_at"], unique=False)
+
+    op.create_table(
         "share_links",
         sa.Column("order_id", sa.Uuid(), nullable=False),
         sa.Column("token", sa.Text(), nullable=False),
@@ -889,6 +974,16 @@ def downgrade() -> None:
 
     op.drop_table("wallet_transactions")
     op.drop_table("share_links")
+    with op.batch_alter_table("reports", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_reports_resolved_at"))
+        batch_op.drop_index(batch_op.f("ix_reports_customer_id"))
+
+    op.drop_table("reports")
+    with op.batch_alter_table("ratings", schema=None) as batch_op:
+        batch_op.drop_index(batch_op.f("ix_ratings_driver_id"))
+        batch_op.drop_index(batch_op.f("ix_ratings_customer_id"))
+
+    op.drop_table("ratings")
     with op.batch_alter_table("photo_attachments", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_photo_attachments_photo_id"))
         batch_op.drop_index(batch_op.f("ix_photo_attachments_order_id"))
@@ -918,6 +1013,7 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_order_status_changes_order_id"))
 
     op.drop_table("order_status_changes")
+    op.drop_table("invoices")
     with op.batch_alter_table("chat_messages", schema=None) as batch_op:
         batch_op.drop_index(batch_op.f("ix_chat_messages_order_id_sent_at_id"))
 
@@ -1014,6 +1110,7 @@ def downgrade() -> None:
         )
 
     op.drop_table("map_places")
+    op.drop_table("invoice_counter")
     with op.batch_alter_table("driver_locations", schema=None) as batch_op:
         batch_op.drop_index(
             batch_op.f("ix_driver_locations_recorded_at"),

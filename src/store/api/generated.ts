@@ -123,6 +123,9 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.cancellationRequest,
       }),
     }),
+    getInvoice: build.query<GetInvoiceApiResponse, GetInvoiceApiArg>({
+      query: (queryArg) => ({ url: `/orders/${queryArg.orderId}/invoice` }),
+    }),
     listMessages: build.query<ListMessagesApiResponse, ListMessagesApiArg>({
       query: (queryArg) => ({
         url: `/orders/${queryArg.orderId}/messages`,
@@ -130,6 +133,29 @@ const injectedRtkApi = api.injectEndpoints({
           cursor: queryArg.cursor,
           limit: queryArg.limit,
         },
+      }),
+    }),
+    rateOrder: build.mutation<RateOrderApiResponse, RateOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.orderId}/rating`,
+        method: 'PUT',
+        body: queryArg.ratingRequest,
+      }),
+    }),
+    recordRatingPrompt: build.mutation<RecordRatingPromptApiResponse, RecordRatingPromptApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.orderId}/rating-prompt`,
+        method: 'PUT',
+      }),
+    }),
+    listReports: build.query<ListReportsApiResponse, ListReportsApiArg>({
+      query: (queryArg) => ({ url: `/orders/${queryArg.orderId}/reports` }),
+    }),
+    createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${queryArg.orderId}/reports`,
+        method: 'POST',
+        body: queryArg.reportRequest,
       }),
     }),
     revokeShareLink: build.mutation<RevokeShareLinkApiResponse, RevokeShareLinkApiArg>({
@@ -204,7 +230,7 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
-    getQuote: build.mutation<GetQuoteApiResponse, GetQuoteApiArg>({
+    getQuote: build.query<GetQuoteApiResponse, GetQuoteApiArg>({
       query: (queryArg) => ({
         url: `/quotes`,
         method: 'POST',
@@ -239,7 +265,10 @@ const injectedRtkApi = api.injectEndpoints({
     openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
       query: () => ({ url: `/socket.io/` }),
     }),
-    getVehicleRecommendation: build.mutation<
+    getSupportContact: build.query<GetSupportContactApiResponse, GetSupportContactApiArg>({
+      query: () => ({ url: `/support/contact` }),
+    }),
+    getVehicleRecommendation: build.query<
       GetVehicleRecommendationApiResponse,
       GetVehicleRecommendationApiArg
     >({
@@ -353,11 +382,33 @@ export type CancelOrderApiArg = {
   orderId: string;
   cancellationRequest: CancellationRequest;
 };
+export type GetInvoiceApiResponse = /** status 200 Successful response */ TaxInvoice;
+export type GetInvoiceApiArg = {
+  orderId: string;
+};
 export type ListMessagesApiResponse = /** status 200 Successful response */ MessagePage;
 export type ListMessagesApiArg = {
   orderId: string;
   cursor?: string | null;
   limit?: number;
+};
+export type RateOrderApiResponse = /** status 200 Successful response */ OrderDetail;
+export type RateOrderApiArg = {
+  orderId: string;
+  ratingRequest: RatingRequest;
+};
+export type RecordRatingPromptApiResponse = unknown;
+export type RecordRatingPromptApiArg = {
+  orderId: string;
+};
+export type ListReportsApiResponse = /** status 200 Successful response */ ProblemReportList;
+export type ListReportsApiArg = {
+  orderId: string;
+};
+export type CreateReportApiResponse = /** status 201 Successful response */ ProblemReport;
+export type CreateReportApiArg = {
+  orderId: string;
+  reportRequest: ReportRequest;
 };
 export type RevokeShareLinkApiResponse = /** status 200 Successful response */ SharingState;
 export type RevokeShareLinkApiArg = {
@@ -431,6 +482,8 @@ export type SavePlaceApiArg = {
 };
 export type OpenSocketApiResponse = unknown;
 export type OpenSocketApiArg = void;
+export type GetSupportContactApiResponse = /** status 200 Successful response */ SupportContact;
+export type GetSupportContactApiArg = void;
 export type GetVehicleRecommendationApiResponse =
   /** status 200 Successful response */ VehicleRecommendation;
 export type GetVehicleRecommendationApiArg = {
@@ -559,6 +612,12 @@ export type Place = {
   note?: string | null;
 };
 export type OrderPaymentStatus = 'pending' | 'held' | 'captured' | 'refunded' | 'failed';
+export type OrderRating = {
+  editable: boolean;
+  editableUntil: string;
+  review: string | null;
+  stars: number;
+};
 export type OrderStatus =
   | 'pending_payment'
   | 'abandoned'
@@ -585,6 +644,8 @@ export type OrderSummary = {
   loaderCount: number;
   paymentStatus: OrderPaymentStatus;
   pickup: Place;
+  rating: OrderRating | null;
+  ratingPrompted: boolean;
   status: OrderStatus;
   totalHalalas: number;
   vehicleCode: VehicleCode;
@@ -668,6 +729,8 @@ export type OrderDetail = {
   photoIds: string[];
   pickup: Place;
   price: Price;
+  rating: OrderRating | null;
+  ratingPrompted: boolean;
   refundedHalalas: number;
   route: Route;
   searchExpiresAt: string | null;
@@ -701,6 +764,26 @@ export type CancellationRequest = {
   expectedFeeHalalas: number;
   reason?: string | null;
 };
+export type InvoiceLine = {
+  amountHalalas: number;
+  descriptionAr: string;
+  descriptionEn: string;
+};
+export type TaxInvoice = {
+  issuedAt: string;
+  lines: InvoiceLine[];
+  number: number;
+  /** The text to draw as a QR code. */
+  qrCode: string;
+  sellerAddressAr: string;
+  sellerAddressEn: string;
+  sellerNameAr: string;
+  sellerNameEn: string;
+  sellerVatNumber: string;
+  taxableHalalas: number;
+  totalHalalas: number;
+  vatHalalas: number;
+};
 export type ChatRole = 'customer' | 'driver';
 export type Message = {
   body: string;
@@ -717,6 +800,30 @@ export type MessagePage = {
   items: Message[];
   nextCursor: string | null;
   state: ChatState;
+};
+export type RatingRequest = {
+  review?: string | null;
+  stars: number;
+};
+export type ReportCategory = 'damage' | 'missing_item' | 'not_delivered' | 'extra_charge' | 'other';
+export type ProblemReport = {
+  category: ReportCategory;
+  createdAt: string;
+  description: string;
+  id: string;
+  photoIds: string[];
+  resolution: string | null;
+  resolvedAt: string | null;
+};
+export type ProblemReportList = {
+  items: ProblemReport[];
+};
+export type ReportRequest = {
+  category: ReportCategory;
+  /** A repeated id returns the first report. */
+  clientReportId: string;
+  description: string;
+  photoIds?: string[];
 };
 export type SharingState = {
   url: string | null;
@@ -936,6 +1043,10 @@ export type SendMessageRequest = {
   body: string;
   clientMessageId: string;
   orderId: string;
+};
+export type SupportContact = {
+  email: string;
+  phone: string;
 };
 export type VehicleFit = {
   code: VehicleCode;

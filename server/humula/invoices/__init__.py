@@ -1,0 +1,1 @@
+"""Simplified tax invoices, with the ZATCA phase 1 QR code."""

@@ -1,0 +1,1 @@
+"""Support contacts, and reports of a problem with an order."""
