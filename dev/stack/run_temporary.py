@@ -1,6 +1,7 @@
 """Runs a temporary stack for end-to-end tests.
 
-Prints its ports as one line of JSON once it answers, and stops when standard input closes.
+Prints its addresses and settings as one line of JSON once it answers. Stops when standard input
+closes.
 """
 
 import json
@@ -9,6 +10,7 @@ import sys
 from contextlib import suppress
 from dataclasses import asdict
 
+from dev.stack.environment import LOOPBACK_HOST, build_environment
 from dev.stack.isolation import create_temporary_stack
 from dev.stack.prerequisites import check_storage
 from dev.stack.runner import run_stack
@@ -17,7 +19,10 @@ from dev.stack.runner import run_stack
 def main() -> None:
     check_storage()
     with create_temporary_stack() as stack, run_stack(stack):
-        print(json.dumps(asdict(stack.ports)), flush=True)
+        urls = {
+            name: f"http://{LOOPBACK_HOST}:{port}" for name, port in asdict(stack.ports).items()
+        }
+        print(json.dumps({"urls": urls, "environment": build_environment(stack)}), flush=True)
         sys.stdin.read()
 
 

@@ -10,7 +10,8 @@ from flask_migrate import upgrade
 from dev.stack.application import create_dev_app
 from dev.stack.console.server import serve_console
 from dev.stack.environment import Stack, build_environment
-from dev.stack.map_extract import prepare_extract
+from dev.stack.map_extract import get_extract_path, prepare_extract
+from dev.stack.map_import import import_extract_if_changed
 from dev.stack.processes import ProcessSpec, list_server_processes
 from dev.stack.sample_drivers import seed_drivers
 from dev.stack.seed import seed_customers
@@ -41,5 +42,6 @@ def _prepare_data(app: Flask, stack: Stack) -> None:
     prepare_extract(stack)
     with app.app_context():
         upgrade()
+        import_extract_if_changed(get_extract_path(stack))
         seed_customers()
         seed_drivers(stack)

@@ -22,6 +22,11 @@ class SmsInbox:
         self.key_prefix = f"{redis_namespace}:sms"
         self.redis = Redis.from_url(REDIS_URL, decode_responses=True)
 
+    def list_phones(self) -> list[str]:
+        """Return the numbers that have a message, most recent recipient first."""
+        keys = self.redis.scan_iter(f"{self.key_prefix}:+*", count=1000)
+        return [key.rpartition(":")[2] for key in sorted(keys, key=self.redis.pttl, reverse=True)]
+
     def list_messages(self, phone: str) -> list[str]:
         """Return the texts sent to the E.164 number `phone`, newest first."""
         return cast(list[str], self.redis.lrange(f"{self.key_prefix}:{phone}", 0, -1))

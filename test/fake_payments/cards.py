@@ -54,3 +54,17 @@ _CARDS = (
 def get_card(number: str) -> Card:
     unknown_card = Card(number, failure_code="declined")
     return next((card for card in _CARDS if card.number == number), unknown_card)
+
+
+def describe_cards() -> list[dict[str, str]]:
+    return [{"number": card.number, "outcome": _describe_outcome(card)} for card in _CARDS]
+
+
+def _describe_outcome(card: Card) -> str:
+    steps = [
+        card.brand,
+        "3-D Secure" if card.requires_verification else "",
+        card.failure_code or "approved",
+        "capture refused" if card.refuses_capture else "",
+    ]
+    return " · ".join(filter(None, steps))

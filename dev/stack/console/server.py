@@ -11,7 +11,7 @@ from flask_cors import CORS
 from werkzeug.serving import make_server
 
 from dev.stack.clock import SharedClock
-from dev.stack.console import controls, drivers, routing, sms, streets
+from dev.stack.console import controls, page, routing, sms, streets
 from dev.stack.console.context import ConsoleContext
 from dev.stack.environment import Stack
 from dev.stack.supervisor import Supervisor
@@ -19,10 +19,8 @@ from dev.stack.supervisor import Supervisor
 BLUEPRINTS = (
     controls.blueprint,
     routing.blueprint,
-    drivers.blueprint,
-    # Mail-to-SMS gateway
+    page.blueprint,
     sms.blueprint,
-    # Map
     streets.blueprint,
 )
 
