@@ -23,5 +23,6 @@ export function createBrowserServices(): Services {
     secureStorage: browserSecureStorage,
     signInBrowser: popupSignInBrowser,
     socket,
+    textSharing: { shareText: (message) => navigator.clipboard.writeText(message) },
   };
 }

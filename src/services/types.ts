@@ -19,6 +19,7 @@ export interface Services {
   secureStorage: SecureStorage;
   signInBrowser: SignInBrowser;
   socket: SocketService;
+  textSharing: TextSharingService;
 }
 
 export type Direction = 'ltr' | 'rtl';
@@ -57,4 +58,9 @@ export interface SecureStorage {
 export interface SignInBrowser {
   /** Resolves to the URL that returned to the app, or to null if the customer closed the page. */
   openSession(url: string): Promise<string | null>;
+}
+
+export interface TextSharingService {
+  /** Opens the system's share sheet. Closing it without sharing is not an error. */
+  shareText(message: string): Promise<void>;
 }

@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { persistApiCache, persistSlice } from './persistence';
 import { bookingDraftSlice } from './slices/bookingDraft';
+import { driverPositionSlice } from './slices/driverPosition';
 import { networkSlice } from './slices/network';
 import { sessionSlice } from './slices/session';
 import { settingsSlice } from './slices/settings';
@@ -10,6 +11,7 @@ export function createRootReducer() {
   return combineReducers({
     api: persistApiCache(),
     bookingDraft: persistSlice('bookingDraft', bookingDraftSlice.reducer),
+    driverPosition: driverPositionSlice.reducer,
     network: networkSlice.reducer,
     session: persistSlice('session', sessionSlice.reducer, { whitelist: ['ownerId'] }),
     settings: persistSlice('settings', settingsSlice.reducer),

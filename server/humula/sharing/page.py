@@ -1,6 +1,5 @@
 """The page behind a share link. Its template never receives the order, only what it may show."""
 
-import math
 from http import HTTPStatus
 
 from apiflask import APIBlueprint
@@ -63,7 +62,7 @@ def _describe_move(order: Order, language: Language) -> dict[str, object]:
         "is_delayed": (tracking.position_age_seconds or 0) > FRESH_POSITION_AGE.total_seconds(),
     }
     if tracking.estimate:
-        minute_count = max(1, math.ceil(tracking.estimate.duration_seconds / 60))
+        minute_count = max(1, (tracking.estimate.duration_seconds + 30) // 60)
         move["estimate"] = {
             "minute_count": minute_count,
             "unit": translate_minutes_unit(minute_count, language),

@@ -1,7 +1,10 @@
 export { account } from './account';
 export { auth } from './auth';
 export { common } from './common';
+export { driver } from './driver';
 export { photos } from './photos';
 export { price } from './price';
+export { sharing } from './sharing';
+export { tracking } from './tracking';
 export { units } from './units';
 export { vehicles } from './vehicles';

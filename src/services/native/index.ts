@@ -8,6 +8,7 @@ import { nativeMap } from './map';
 import { nativeNetwork } from './network';
 import { nativePhotos } from './photos';
 import { nativeSecureStorage } from './secureStorage';
+import { nativeTextSharing } from './textSharing';
 import { nativeSignInBrowser } from './signInBrowser';
 
 export function createNativeServices(config: AppConfig): Services {
@@ -23,5 +24,6 @@ export function createNativeServices(config: AppConfig): Services {
     secureStorage: nativeSecureStorage,
     signInBrowser: nativeSignInBrowser,
     socket,
+    textSharing: nativeTextSharing,
   };
 }

@@ -9,6 +9,7 @@ export const TAG_TYPES = [
   'Profile',
   'Reports',
   'SavedPlaces',
+  'ShareLink',
   'Tracking',
   'Wallet',
 ] as const;

@@ -5,6 +5,7 @@ import { monitorNetwork } from './network';
 import { refreshOrders } from './orders';
 import { manageSession } from './session';
 import { manageSocket } from './socket';
+import { trackDriver } from './tracking';
 
 export const EFFECTS: readonly Effect[] = [
   applyLanguage,
@@ -13,5 +14,6 @@ export const EFFECTS: readonly Effect[] = [
   monitorNetwork,
   manageSocket,
   refreshOrders,
+  trackDriver,
   manageSession,
 ];

@@ -77,5 +77,6 @@ export function createFakeServices({ token }) {
     secureStorage: createFakeSecureStorage(token),
     signInBrowser: { openSession: async () => null },
     socket: createFakeSocket(),
+    textSharing: { shareText: jest.fn(async () => undefined) },
   };
 }

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Divider, ListRow, Notice, Sheet, type SheetProps } from '@/components/ui';
+import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { useShareMove } from '@/hooks/tracking/useShareMove';
+
+type ShareSheetProps = Pick<SheetProps, 'visible' | 'onClose'> & { orderId: string };
+
+export function ShareSheet({ orderId, visible, onClose }: ShareSheetProps) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const share = useShareMove(orderId);
+  return (
+    <Sheet visible={visible} onClose={onClose} title={t('sharing.title')}>
+      <Card variant="list">
+        <ListRow
+          icon="eye-outline"
+          tone="primary"
+          title={t('sharing.shownTitle')}
+          subtitle={t('sharing.shown')}
+        />
+        <Divider />
+        <ListRow
+          icon="lock-closed-outline"
+          title={t('sharing.hiddenTitle')}
+          subtitle={t('sharing.hidden')}
+        />
+      </Card>
+      {share.isShared && <Notice tone="success" icon="link" message={t('sharing.active')} />}
+      {!isOnline && <Notice tone="neutral" message={t('common.offlineReason')} />}
+      {isOnline && share.errorMessage && <Notice message={share.errorMessage} />}
+      <Button
+        icon="share-outline"
+        label={t('sharing.share')}
+        busy={share.isCreating}
+        disabled={!isOnline}
+        onPress={share.shareLink}
+      />
+      {share.isShared && (
+        <Button
+          variant="destructive"
+          label={t('sharing.stop')}
+          busy={share.isRevoking}
+          disabled={!isOnline}
+          onPress={share.stopSharing}
+        />
+      )}
+    </Sheet>
+  );
+}

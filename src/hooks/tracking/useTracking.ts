@@ -1,0 +1,32 @@
+import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { getOrderScreen } from '@/features/orders/status';
+import { useGetActiveOrderQuery, useGetOrderQuery } from '@/store/api/ordersApi';
+
+export function useTracking(orderId: string) {
+  const navigation = useNavigation();
+  const isFocused = useIsFocused();
+  const { currentData, error, refetch } = useGetOrderQuery({ orderId });
+  // The active order is cached on the device, so the screen also opens offline.
+  const activeOrder = useGetActiveOrderQuery().data?.order;
+  const order = currentData ?? (activeOrder?.id === orderId ? activeOrder : undefined);
+  const [openSheet, setOpenSheet] = useState<'cancel' | 'share' | null>(null);
+
+  const screenName = order ? getOrderScreen(order.status) : 'Tracking';
+  useEffect(() => {
+    // `replace` acts on the top screen, which may be the chat.
+    if (isFocused && screenName !== 'Tracking') {
+      navigation.dispatch(StackActions.replace(screenName, { orderId }));
+    }
+  }, [isFocused, navigation, orderId, screenName]);
+
+  return {
+    order: screenName === 'Tracking' ? order : undefined,
+    error,
+    reloadOrder: () => void refetch(),
+    openSheet,
+    setOpenSheet,
+    openChat: () => navigation.navigate('Chat', { orderId }),
+  };
+}

@@ -1,0 +1,58 @@
+import { defineMessages } from '../defineMessages';
+
+export const tracking = defineMessages(
+  {
+    titles: {
+      assigned: 'Heading to pickup',
+      arrived_pickup: 'Your driver is here',
+      loading: 'Loading your items',
+      in_transit: 'Heading to drop-off',
+    },
+    nextSteps: {
+      assigned: 'arrives at pickup',
+      arrived_pickup: 'loading',
+      loading: 'drives to drop-off',
+      in_transit: 'delivery',
+    },
+    step: 'Step {{step}} of {{stepCount}} · next: {{next}}',
+    arrives: 'Arrives in {{duration}}',
+    arrivesAbout: 'Arrives in about {{duration}}',
+    minuteUnit_one: 'min',
+    minuteUnit_other: 'min',
+    delayed: 'Location delayed. The map will catch up by itself.',
+    fitRoute: 'Show the whole route',
+    chat: 'Chat',
+    chatUnread: 'Chat · {{unreadCount}} new',
+    deliveryCode: 'Delivery code',
+    deliveryCodeHint: 'Give it to the driver only when everything has arrived.',
+  },
+  {
+    titles: {
+      assigned: 'في الطريق للاستلام',
+      arrived_pickup: 'وصل السائق',
+      loading: 'جارٍ تحميل أغراضك',
+      in_transit: 'في الطريق للتسليم',
+    },
+    nextSteps: {
+      assigned: 'الوصول',
+      arrived_pickup: 'التحميل',
+      loading: 'الانطلاق',
+      in_transit: 'التسليم',
+    },
+    step: 'الخطوة {{step}} من {{stepCount}} · التالي: {{next}}',
+    arrives: 'يصل خلال {{duration}}',
+    arrivesAbout: 'يصل خلال {{duration}} تقريبًا',
+    minuteUnit_zero: 'دقيقة',
+    minuteUnit_one: 'دقيقة',
+    minuteUnit_two: 'دقيقة',
+    minuteUnit_few: 'دقائق',
+    minuteUnit_many: 'دقيقة',
+    minuteUnit_other: 'دقيقة',
+    delayed: 'الموقع متأخر. ستتحدّث الخريطة تلقائيًا.',
+    fitRoute: 'اعرض المسار كاملًا',
+    chat: 'محادثة',
+    chatUnread: 'محادثة · {{unreadCount}} جديد',
+    deliveryCode: 'رمز التسليم',
+    deliveryCodeHint: 'لا تعطه للسائق إلا بعد وصول كل أغراضك.',
+  },
+);
