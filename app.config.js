@@ -1,6 +1,15 @@
 /** Adds the build's keys, which come from the environment, to app.json. */
 module.exports = ({ config }) => ({
   ...config,
+  ios: {
+    ...config.ios,
+    entitlements: {
+      ...config.ios.entitlements,
+      ...(process.env.APPLE_PAY_MERCHANT_ID && {
+        'com.apple.developer.in-app-payments': [process.env.APPLE_PAY_MERCHANT_ID],
+      }),
+    },
+  },
   plugins: [
     ...config.plugins,
     [

@@ -1,3 +1,4 @@
+import { httpCardTokenizer } from '@/services/cardTokenizer';
 import { createSocketService } from '@/services/socket';
 import type { Services } from '@/services/types';
 
@@ -5,6 +6,7 @@ import { browserLayout } from './browserLayout';
 import { browserLocation } from './browserLocation';
 import { browserNetwork } from './browserNetwork';
 import { browserPhotos } from './browserPhotos';
+import { browserApplePay, browserVerification } from './browserPayments';
 import { browserSecureStorage } from './browserSecureStorage';
 import { devConfig } from './config';
 import { popupSignInBrowser } from './popupSignInBrowser';
@@ -13,6 +15,8 @@ import { previewMap } from './previewMap';
 export function createBrowserServices(): Services {
   const socket = createSocketService(devConfig.apiUrl);
   return {
+    applePay: browserApplePay,
+    cardTokenizer: httpCardTokenizer,
     config: devConfig,
     haptics: { play: () => undefined },
     layout: browserLayout,
@@ -24,5 +28,6 @@ export function createBrowserServices(): Services {
     signInBrowser: popupSignInBrowser,
     socket,
     textSharing: { shareText: (message) => navigator.clipboard.writeText(message) },
+    verificationBrowser: browserVerification,
   };
 }

@@ -76,6 +76,9 @@ def build_environment(stack: Stack) -> dict[str, str]:
         # Payment provider
         "PAYMENT_GATEWAY_URL": f"http://127.0.0.1:{stack.ports.payments}",
         "PAYMENT_GATEWAY_SECRET_KEY": "test-secret-key",
+        "PAYMENT_TOKENIZER_URL": f"http://{stack.public_host}:{stack.ports.payments}/tokens",
+        "PAYMENT_PUBLISHABLE_KEY": "test-publishable-key",
+        "APPLE_PAY_MERCHANT_ID": "merchant.sa.humula.app",
         "PAYMENT_WEBHOOK_SECRET": "development-webhook-secret-that-protects-nothing",
         # Routing
         "VALHALLA_URL": f"http://127.0.0.1:{stack.ports.valhalla}",

@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from '@/components/app/TabBar';
 import { OrdersScreen } from '@/screens/OrdersScreen';
+import { WalletScreen } from '@/screens/WalletScreen';
 
 import type { TabParams } from './types';
 
@@ -14,7 +15,7 @@ export function TabNavigator() {
 
       <Tab.Screen name="Orders" component={OrdersScreen} />
 
-      {/* Wallet */}
+      <Tab.Screen name="Wallet" component={WalletScreen} />
 
       {/* Account */}
     </Tab.Navigator>

@@ -1,5 +1,7 @@
 import { VehicleChoiceScreen } from '@/screens/VehicleChoiceScreen';
 import { VehicleGuideScreen } from '@/screens/VehicleGuideScreen';
+import { SavedCardsScreen } from '@/screens/SavedCardsScreen';
+import { TopUpScreen } from '@/screens/TopUpScreen';
 
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -22,7 +24,8 @@ export const customerScreens = (
 
     {/* History */}
 
-    {/* Wallet */}
+    <Stack.Screen name="TopUp" component={TopUpScreen} />
+    <Stack.Screen name="SavedCards" component={SavedCardsScreen} />
 
     {/* Account */}
   </>

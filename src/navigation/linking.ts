@@ -12,6 +12,8 @@ export const linking: LinkingOptions<StackParams> = {
       Searching: 'orders/:orderId/search',
       Tracking: 'orders/:orderId/tracking',
       Chat: 'orders/:orderId/chat',
+      TopUp: 'wallet/top-up',
+      SavedCards: 'account/cards',
       Help: 'help',
     },
   },

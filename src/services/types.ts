@@ -6,9 +6,12 @@ import type { Coordinates } from '@/features/map/coordinates';
 import type { AppConfig } from './config';
 import type { MapService } from './map';
 import type { PhotoService } from './photos';
+import type { ApplePayService, CardTokenizer, VerificationBrowser } from './payments';
 import type { SocketService } from './socket';
 
 export interface Services {
+  applePay: ApplePayService;
+  cardTokenizer: CardTokenizer;
   config: AppConfig;
   haptics: HapticsService;
   layout: LayoutService;
@@ -20,6 +23,7 @@ export interface Services {
   signInBrowser: SignInBrowser;
   socket: SocketService;
   textSharing: TextSharingService;
+  verificationBrowser: VerificationBrowser;
 }
 
 export type Direction = 'ltr' | 'rtl';

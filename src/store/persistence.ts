@@ -7,7 +7,13 @@ import { createTransform, type PersistConfig, persistReducer } from 'redux-persi
 import { baseApi } from './api/baseApi';
 
 /** The endpoints whose last reply is shown at a cold start, before or without the network. */
-const OFFLINE_ENDPOINT_NAMES = new Set(['getActiveOrder', 'getProfile', 'getWallet', 'listOrders']);
+const OFFLINE_ENDPOINT_NAMES = new Set([
+  'getActiveOrder',
+  'getProfile',
+  'getWallet',
+  'listWalletEntries',
+  'listOrders',
+]);
 
 type Queries = ReturnType<typeof baseApi.reducer>['queries'];
 

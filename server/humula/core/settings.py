@@ -61,6 +61,9 @@ class Settings(BaseSettings):
     payment_gateway_secret_key: SecretStr
     payment_gateway_timeout_seconds: float = 8
     payment_webhook_secret: SigningKey
+    payment_tokenizer_url: str
+    payment_publishable_key: str
+    apple_pay_merchant_id: str | None = None
 
     # Routing
     valhalla_url: str

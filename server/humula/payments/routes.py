@@ -5,15 +5,29 @@ from flask import render_template, request
 
 from humula.core.database import db
 from humula.core.errors import BadRequestError, ServiceUnavailableError
+from humula.core.settings import get_settings
 from humula.customers.guards import customer_auth, get_current_customer
 from humula.payments import cards, service
 from humula.payments.gateway import InvalidWebhookError, get_gateway
 from humula.payments.http_gateway import VERIFICATION_RETURN_PATH
 from humula.payments.models import Payment
-from humula.payments.schemas import PaymentResult, SavedCardList, SavedCardSummary
+from humula.payments.schemas import PaymentConfig, PaymentResult, SavedCardList, SavedCardSummary
 from humula.payments.settlement import settle_payment
 
 blueprint = APIBlueprint("payments", __name__, tag="Payments", template_folder="templates")
+
+
+@blueprint.get("/payments/config")
+@blueprint.auth_required(customer_auth)
+@blueprint.output(PaymentConfig)
+def get_payment_config() -> PaymentConfig:
+    """Get the address to which the app sends card details, and the Apple Pay merchant."""
+    settings = get_settings()
+    return PaymentConfig(
+        tokenizer_url=settings.payment_tokenizer_url,
+        publishable_key=settings.payment_publishable_key,
+        apple_pay_merchant_id=settings.apple_pay_merchant_id or None,
+    )
 
 
 @blueprint.get("/payments/<uuid:payment_id>")

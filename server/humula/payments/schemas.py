@@ -55,6 +55,14 @@ class PaymentResult(Schema):
         )
 
 
+class PaymentConfig(Schema):
+    """The provider's public settings, with which the app collects a card or Apple Pay data."""
+
+    tokenizer_url: str
+    publishable_key: str
+    apple_pay_merchant_id: str | None
+
+
 class SavedCardSummary(Schema):
     id: UUID
     brand: str

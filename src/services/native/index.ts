@@ -1,6 +1,8 @@
+import { httpCardTokenizer } from '../cardTokenizer';
 import type { AppConfig } from '../config';
 import { createSocketService } from '../socket';
 import type { Services } from '../types';
+import { nativeApplePay } from './applePay';
 import { nativeHaptics } from './haptics';
 import { nativeLayout } from './layout';
 import { nativeLocation } from './location';
@@ -9,11 +11,14 @@ import { nativeNetwork } from './network';
 import { nativePhotos } from './photos';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeTextSharing } from './textSharing';
+import { nativeVerificationBrowser } from './verificationBrowser';
 import { nativeSignInBrowser } from './signInBrowser';
 
 export function createNativeServices(config: AppConfig): Services {
   const socket = createSocketService(config.apiUrl);
   return {
+    applePay: nativeApplePay,
+    cardTokenizer: httpCardTokenizer,
     config,
     haptics: nativeHaptics,
     layout: nativeLayout,
@@ -25,5 +30,6 @@ export function createNativeServices(config: AppConfig): Services {
     signInBrowser: nativeSignInBrowser,
     socket,
     textSharing: nativeTextSharing,
+    verificationBrowser: nativeVerificationBrowser,
   };
 }

@@ -193,6 +193,9 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.orderReference,
       }),
     }),
+    getPaymentConfig: build.query<GetPaymentConfigApiResponse, GetPaymentConfigApiArg>({
+      query: () => ({ url: `/payments/config` }),
+    }),
     releasePayment: build.mutation<ReleasePaymentApiResponse, ReleasePaymentApiArg>({
       query: (queryArg) => ({
         url: `/payments/release`,
@@ -435,6 +438,8 @@ export type CapturePaymentApiResponse = /** status 200 Successful response */ Or
 export type CapturePaymentApiArg = {
   orderReference: OrderReference;
 };
+export type GetPaymentConfigApiResponse = /** status 200 Successful response */ PaymentConfig;
+export type GetPaymentConfigApiArg = void;
 export type ReleasePaymentApiResponse = /** status 200 Successful response */ OrderDetail;
 export type ReleasePaymentApiArg = {
   orderReference: OrderReference;
@@ -897,6 +902,11 @@ export type AuthorizationRequest = {
 };
 export type OrderReference = {
   orderId: string;
+};
+export type PaymentConfig = {
+  applePayMerchantId: string | null;
+  publishableKey: string;
+  tokenizerUrl: string;
 };
 export type UploadedPhoto = {
   id: string;

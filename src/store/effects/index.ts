@@ -6,12 +6,14 @@ import { refreshOrders } from './orders';
 import { manageSession } from './session';
 import { manageSocket } from './socket';
 import { trackDriver } from './tracking';
+import { refreshWallet } from './wallet';
 
 export const EFFECTS: readonly Effect[] = [
   applyLanguage,
   saveProfileLanguage,
   retryRevocation,
   monitorNetwork,
+  refreshWallet,
   manageSocket,
   refreshOrders,
   trackDriver,

@@ -51,6 +51,8 @@ function createFakeSecureStorage(token) {
 
 export function createFakeServices({ token }) {
   return {
+    applePay: { isAvailable: async () => false, requestPayment: jest.fn() },
+    cardTokenizer: { tokenizeCard: jest.fn(async () => 'tok_1') },
     config: {
       apiUrl: API_URL,
       termsUrl: 'https://example.com/terms',
@@ -78,5 +80,6 @@ export function createFakeServices({ token }) {
     signInBrowser: { openSession: async () => null },
     socket: createFakeSocket(),
     textSharing: { shareText: jest.fn(async () => undefined) },
+    verificationBrowser: { open: jest.fn(async () => undefined) },
   };
 }

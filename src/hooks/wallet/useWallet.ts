@@ -1,0 +1,30 @@
+import { useState } from 'react';
+
+import { useGetWalletQuery, useListWalletEntriesInfiniteQuery } from '@/store/api/walletApi';
+
+export function useWallet() {
+  const summary = useGetWalletQuery();
+  const history = useListWalletEntriesInfiniteQuery();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refresh() {
+    setIsRefreshing(true);
+    await Promise.all([summary.refetch(), history.refetch()]);
+    setIsRefreshing(false);
+  }
+
+  function loadNextPage() {
+    if (history.hasNextPage && !history.isFetching) void history.fetchNextPage();
+  }
+
+  return {
+    wallet: summary.data,
+    entries: history.data?.pages.flatMap((page) => page.items),
+    error: summary.error ?? history.error,
+    isRefreshing,
+    isLoadingNextPage: history.isFetchingNextPage,
+    hasNextPageFailed: history.isFetchNextPageError,
+    refresh,
+    loadNextPage,
+  };
+}

@@ -1,0 +1,84 @@
+import { useTranslation } from 'react-i18next';
+
+import { PaymentMethodList } from '@/components/payments/PaymentMethodList';
+import { Button, Card, ErrorState, ListRow, Notice, Screen, Skeleton, Text } from '@/components/ui';
+import { AmountPicker } from '@/components/wallet/AmountPicker';
+import { formatAmount } from '@/features/format/amount';
+import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { useTopUp } from '@/hooks/wallet/useTopUp';
+import type { ScreenProps } from '@/navigation/types';
+
+export function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const topUp = useTopUp(route.params?.suggestedHalalas);
+  const { wallet, amountHalalas, amountError, paymentMethod, isPaying } = topUp;
+
+  if (!wallet) {
+    return (
+      <Screen title={t('wallet.topUp.title')}>
+        {topUp.loadError ? (
+          <ErrorState error={topUp.loadError} onRetry={topUp.refetch} />
+        ) : (
+          <>
+            <Skeleton height={70} />
+            <Skeleton height={190} />
+            <Skeleton height={130} />
+          </>
+        )}
+      </Screen>
+    );
+  }
+
+  const isApplePay = paymentMethod.selection?.type === 'apple_pay';
+  const amountNote = amountError && t('wallet.topUp.checkAmount');
+  const footer = (
+    <>
+      {topUp.failure && <Notice message={topUp.failure} />}
+      <Button
+        variant={isApplePay ? 'black' : 'primary'}
+        icon={isApplePay ? 'logo-apple' : undefined}
+        label={
+          amountHalalas === null || amountError
+            ? t('wallet.topUp.pay')
+            : t('wallet.topUp.payAmount', { amount: formatAmount(amountHalalas) })
+        }
+        disabled={!isOnline || amountError !== undefined || !paymentMethod.selection}
+        busy={isPaying}
+        onPress={topUp.submitTopUp}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('wallet.topUp.title')}
+      footer={footer}
+      footerNote={isOnline ? amountNote : t('common.offlineReason')}
+    >
+      <Card variant="list">
+        <ListRow
+          icon="wallet-outline"
+          tone="primary"
+          title={t('wallet.balance')}
+          subtitle={
+            wallet.pendingTopUpHalalas > 0 && !isPaying
+              ? t('wallet.pendingAmount', {
+                  amount: formatAmount(wallet.pendingTopUpHalalas, { signed: true }),
+                })
+              : null
+          }
+          trailing={<Text variant="subtitle">{formatAmount(wallet.balanceHalalas)}</Text>}
+        />
+      </Card>
+      <AmountPicker
+        wallet={wallet}
+        text={topUp.amountText}
+        error={amountError}
+        disabled={isPaying}
+        onChange={topUp.setAmountText}
+      />
+      <PaymentMethodList paymentMethod={paymentMethod} disabled={isPaying} />
+    </Screen>
+  );
+}
