@@ -6,6 +6,7 @@ const STYLESHEET = `
   #root { justify-content: center; background: #d8d3cd }
   input:focus, textarea:focus { outline: none }
   input, textarea { min-width: 0 }
+  textarea { field-sizing: content }
 `;
 
 export const browserLayout: LayoutService = {

@@ -1,14 +1,17 @@
 import { httpCardTokenizer } from '@/services/cardTokenizer';
+import { createSocketPushService } from '@/services/push';
 import { createSocketService } from '@/services/socket';
 import type { Services } from '@/services/types';
 
 import { browserLayout } from './browserLayout';
 import { browserLocation } from './browserLocation';
 import { browserNetwork } from './browserNetwork';
-import { browserPhotos } from './browserPhotos';
+import { createBrowserNotifications } from './browserNotifications';
 import { browserApplePay, browserVerification } from './browserPayments';
+import { browserPhotos } from './browserPhotos';
 import { browserSecureStorage } from './browserSecureStorage';
 import { devConfig } from './config';
+import { createFakePushService } from './fakePushService';
 import { popupSignInBrowser } from './popupSignInBrowser';
 import { previewMap } from './previewMap';
 
@@ -23,7 +26,9 @@ export function createBrowserServices(): Services {
     location: browserLocation,
     map: previewMap,
     network: browserNetwork,
+    notifications: createBrowserNotifications(),
     photos: browserPhotos,
+    push: createFakePushService(createSocketPushService(socket)),
     secureStorage: browserSecureStorage,
     signInBrowser: popupSignInBrowser,
     socket,

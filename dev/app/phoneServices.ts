@@ -2,7 +2,9 @@ import { createNativeServices } from '@/services/native';
 import type { Services } from '@/services/types';
 
 import { devConfig } from './config';
+import { createFakePushService } from './fakePushService';
 
 export function createPhoneServices(): Services {
-  return createNativeServices(devConfig);
+  const services = createNativeServices(devConfig);
+  return { ...services, push: createFakePushService(services.push) };
 }

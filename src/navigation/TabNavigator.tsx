@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from '@/components/app/TabBar';
+import { usePushMessages } from '@/hooks/notifications/usePushMessages';
 import { OrdersScreen } from '@/screens/OrdersScreen';
 import { WalletScreen } from '@/screens/WalletScreen';
 
@@ -9,6 +10,7 @@ import type { TabParams } from './types';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
+  usePushMessages();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {/* Home */}

@@ -1,7 +1,8 @@
-import { VehicleChoiceScreen } from '@/screens/VehicleChoiceScreen';
-import { VehicleGuideScreen } from '@/screens/VehicleGuideScreen';
+import { ChatScreen } from '@/screens/ChatScreen';
 import { SavedCardsScreen } from '@/screens/SavedCardsScreen';
 import { TopUpScreen } from '@/screens/TopUpScreen';
+import { VehicleChoiceScreen } from '@/screens/VehicleChoiceScreen';
+import { VehicleGuideScreen } from '@/screens/VehicleGuideScreen';
 
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -20,7 +21,7 @@ export const customerScreens = (
 
     {/* Tracking */}
 
-    {/* Chat */}
+    <Stack.Screen name="Chat" component={ChatScreen} />
 
     {/* History */}
 

@@ -5,8 +5,10 @@ import type { Coordinates } from '@/features/map/coordinates';
 
 import type { AppConfig } from './config';
 import type { MapService } from './map';
-import type { PhotoService } from './photos';
+import type { NotificationService } from './notifications';
 import type { ApplePayService, CardTokenizer, VerificationBrowser } from './payments';
+import type { PhotoService } from './photos';
+import type { PushService } from './push';
 import type { SocketService } from './socket';
 
 export interface Services {
@@ -18,7 +20,9 @@ export interface Services {
   location: LocationService;
   map: MapService;
   network: NetworkService;
+  notifications: NotificationService;
   photos: PhotoService;
+  push: PushService;
   secureStorage: SecureStorage;
   signInBrowser: SignInBrowser;
   socket: SocketService;

@@ -2,8 +2,11 @@ import { combineReducers } from '@reduxjs/toolkit';
 
 import { persistApiCache, persistSlice } from './persistence';
 import { bookingDraftSlice } from './slices/bookingDraft';
+import { chatOutboxSlice } from './slices/chatOutbox';
+import { chatThreadsSlice, latestThreadsTransform } from './slices/chatThreads';
 import { driverPositionSlice } from './slices/driverPosition';
 import { networkSlice } from './slices/network';
+import { notificationPermissionSlice } from './slices/notificationPermission';
 import { paymentsSlice } from './slices/payments';
 import { sessionSlice } from './slices/session';
 import { settingsSlice } from './slices/settings';
@@ -12,8 +15,17 @@ export function createRootReducer() {
   return combineReducers({
     api: persistApiCache(),
     bookingDraft: persistSlice('bookingDraft', bookingDraftSlice.reducer),
+    chatOutbox: persistSlice('chatOutbox', chatOutboxSlice.reducer),
+    chatThreads: persistSlice('chatThreads', chatThreadsSlice.reducer, {
+      transforms: [latestThreadsTransform],
+    }),
     driverPosition: driverPositionSlice.reducer,
     network: networkSlice.reducer,
+    notificationPermission: persistSlice(
+      'notificationPermission',
+      notificationPermissionSlice.reducer,
+      { whitelist: ['wasRequested'] },
+    ),
     payments: persistSlice('payments', paymentsSlice.reducer),
     session: persistSlice('session', sessionSlice.reducer, { whitelist: ['ownerId'] }),
     settings: persistSlice('settings', settingsSlice.reducer),

@@ -1,7 +1,9 @@
 export { account } from './account';
 export { auth } from './auth';
+export { chat } from './chat';
 export { common } from './common';
 export { driver } from './driver';
+export { notifications } from './notifications';
 export { payments } from './payments';
 export { photos } from './photos';
 export { price } from './price';

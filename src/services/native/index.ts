@@ -1,5 +1,6 @@
 import { httpCardTokenizer } from '../cardTokenizer';
 import type { AppConfig } from '../config';
+import { createSocketPushService } from '../push';
 import { createSocketService } from '../socket';
 import type { Services } from '../types';
 import { nativeApplePay } from './applePay';
@@ -8,6 +9,7 @@ import { nativeLayout } from './layout';
 import { nativeLocation } from './location';
 import { nativeMap } from './map';
 import { nativeNetwork } from './network';
+import { createNotifeeService } from './notifications';
 import { nativePhotos } from './photos';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeTextSharing } from './textSharing';
@@ -25,7 +27,9 @@ export function createNativeServices(config: AppConfig): Services {
     location: nativeLocation,
     map: nativeMap,
     network: nativeNetwork,
+    notifications: createNotifeeService(),
     photos: nativePhotos,
+    push: createSocketPushService(socket),
     secureStorage: nativeSecureStorage,
     signInBrowser: nativeSignInBrowser,
     socket,

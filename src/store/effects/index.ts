@@ -1,7 +1,9 @@
 import type { Effect } from '../types';
 import { retryRevocation, saveProfileLanguage } from './account';
+import { exchangeMessages } from './chat';
 import { applyLanguage } from './language';
 import { monitorNetwork } from './network';
+import { dismissNotificationsAtSignOut, syncNotificationPermission } from './notifications';
 import { refreshOrders } from './orders';
 import { manageSession } from './session';
 import { manageSocket } from './socket';
@@ -15,6 +17,9 @@ export const EFFECTS: readonly Effect[] = [
   monitorNetwork,
   refreshWallet,
   manageSocket,
+  exchangeMessages,
+  syncNotificationPermission,
+  dismissNotificationsAtSignOut,
   refreshOrders,
   trackDriver,
   manageSession,

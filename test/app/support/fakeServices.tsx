@@ -4,6 +4,7 @@ import { act } from '@testing-library/react-native';
 import { View } from 'react-native';
 
 import { nativeLayout } from '@/services/native/layout';
+import { createSocketPushService } from '@/services/push';
 
 import { API_URL } from './fakeServer';
 
@@ -40,6 +41,19 @@ function createFakeNetwork() {
   };
 }
 
+function createFakeNotifications() {
+  const emitter = new EventEmitter();
+  return {
+    isPermitted: jest.fn(async () => false),
+    requestPermission: jest.fn(async () => true),
+    show: jest.fn(async () => undefined),
+    dismiss: jest.fn(async () => undefined),
+    dismissAll: jest.fn(async () => undefined),
+    onPress: (listener) => subscribe(emitter, 'press', listener),
+    press: (target) => act(async () => void emitter.emit('press', target)),
+  };
+}
+
 function createFakeSecureStorage(token) {
   const items = new Map(token ? [['accessToken', token]] : []);
   return {
@@ -50,6 +64,7 @@ function createFakeSecureStorage(token) {
 }
 
 export function createFakeServices({ token }) {
+  const socket = createFakeSocket();
   return {
     applePay: { isAvailable: async () => false, requestPayment: jest.fn() },
     cardTokenizer: { tokenizeCard: jest.fn(async () => 'tok_1') },
@@ -71,14 +86,16 @@ export function createFakeServices({ token }) {
       Line: (props) => <View testID="route-line" {...props} />,
     },
     network: createFakeNetwork(),
+    notifications: createFakeNotifications(),
     photos: {
       pickPhotos: jest.fn(async () => [{ uri: 'file:///sofa.heic', width: 4032, height: 3024 }]),
       shrinkPhoto: async ({ uri }) => `${uri}.jpg`,
       sendFile: jest.fn((request) => fetch(request)),
     },
+    push: createSocketPushService(socket),
     secureStorage: createFakeSecureStorage(token),
     signInBrowser: { openSession: async () => null },
-    socket: createFakeSocket(),
+    socket,
     textSharing: { shareText: jest.fn(async () => undefined) },
     verificationBrowser: { open: jest.fn(async () => undefined) },
   };

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Avatar, BackButton, Text } from '@/components/ui';
+import { colors, spacing } from '@/constants/theme';
+import type { OrderDetail } from '@/store/api/generated';
+
+const MAX_HEADER_FONT_SCALE = 1.4;
+
+export function ChatHeader({ order }: { order: OrderDetail | undefined }) {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const driver = order?.driver;
+  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
+  return (
+    <View style={[styles.header, { paddingTop: top + spacing.sm }]}>
+      <BackButton />
+      {driver && <Avatar name={driver.fullName} photoUrl={driver.photoUrl} size={40} />}
+      <View style={styles.text}>
+        <Text role="heading" variant="subtitle" {...lineProps}>
+          {driver?.fullName ?? t('chat.title')}
+        </Text>
+        {driver && (
+          <Text variant="caption" color="textSecondary" {...lineProps}>
+            {driver.vehicleModel}
+          </Text>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    padding: spacing.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  text: { flex: 1, paddingHorizontal: 2 },
+});
