@@ -61,7 +61,14 @@ def get_provider_client(query: ProviderQuery) -> ProviderClient:
 
 
 @blueprint.post("/callback")
-@blueprint.doc(responses={303: "Redirects to `SIGN_IN_RETURN_URL` with the provider's fields"})
+@blueprint.doc(
+    responses={
+        303: {
+            "description": "Redirects to `SIGN_IN_RETURN_URL` with the provider's fields",
+            "content": {"text/html": {}},
+        }
+    }
+)
 def relay_provider_response() -> Response:
     """Pass the form that Apple or Google posts on to the app. Issues no credential."""
     fields = {name: request.form[name] for name in RELAYED_FIELDS if name in request.form}

@@ -4,7 +4,7 @@ from collections.abc import Mapping
 from typing import Any, ClassVar, cast
 from uuid import UUID
 
-from flask import Flask, current_app
+from flask import Flask, current_app, request
 from flask_socketio import SocketIO
 from gevent import monkey
 from pydantic import ValidationError
@@ -117,4 +117,7 @@ def convert_to_api_error(error: BaseException) -> ApiError:
 @socketio.on_error_default
 def _acknowledge_error(error: BaseException) -> dict[str, Any]:
     """Answer a failed event with `{error}` in the format of HTTP errors."""
+    # A handler takes one payload, so a second argument fails its call with TypeError.
+    if len(request.event["args"]) > 1:  # type: ignore[attr-defined]  # Flask-SocketIO adds `event`.
+        error = InvalidInputError()
     return {"error": convert_to_api_error(error).build_response().model_dump(mode="json")}

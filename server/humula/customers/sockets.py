@@ -6,7 +6,7 @@ from flask_socketio import join_room
 from humula.auth.signing import Role, read_token_id
 from humula.auth.token_sockets import register_socket, unregister_socket
 from humula.core.realtime import CUSTOMER_NAMESPACE, build_room_name, socketio
-from humula.core.socket_auth import read_handshake_token
+from humula.core.socket_auth import count_socket_event, read_handshake_token
 from humula.customers.guards import authenticate_customer
 from humula.customers.models import Customer
 
@@ -27,6 +27,7 @@ def disconnect_customer(_reason: str) -> None:
 
 def authenticate_customer_socket() -> Customer:
     """Check the socket's token again, since it may have been revoked after the handshake."""
+    count_socket_event()
     return authenticate_customer(session["token"])
 
 

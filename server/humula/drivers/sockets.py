@@ -8,7 +8,7 @@ from flask_socketio import join_room
 
 from humula.auth.signing import Role, read_token_id
 from humula.core.realtime import DRIVER_NAMESPACE, build_room_name, socketio
-from humula.core.socket_auth import read_handshake_token
+from humula.core.socket_auth import count_socket_event, read_handshake_token
 from humula.drivers.guards import authenticate_driver
 from humula.drivers.models import Driver
 
@@ -29,4 +29,5 @@ def get_socket_token_id() -> UUID:
 
 def authenticate_driver_socket() -> Driver:
     """Check the socket's token again, since the driver may have lost access after the handshake."""
+    count_socket_event()
     return authenticate_driver(session["driver_token"])

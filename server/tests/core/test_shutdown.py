@@ -7,9 +7,7 @@ import websocket
 
 from tests.support.factories import create_token
 from tests.support.production import run_production_server
-
-# Shorter than gunicorn's `graceful_timeout`, after which it would drop the socket anyway.
-CLOSE_TIMEOUT_SECONDS = 8
+from tests.support.raw_socket import open_raw_socket, send_handshake
 
 
 @pytest.fixture
@@ -19,11 +17,8 @@ def server():
 
 
 def open_socket(server, token):
-    url = f"ws://{urlsplit(server.url).netloc}/socket.io/?EIO=4&transport=websocket"
-    connection = websocket.create_connection(url, timeout=CLOSE_TIMEOUT_SECONDS)
-    connection.recv()
-    connection.send("40" + json.dumps({"token": token}))
-    assert connection.recv().startswith("40")
+    connection = open_raw_socket(server.url)
+    assert "sid" in send_handshake(connection, token)
     return connection
 
 
