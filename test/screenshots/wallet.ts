@@ -1,0 +1,77 @@
+import { enterCard, submitTopUp } from '../e2e/support/payments';
+import { TEST_CARDS } from '../e2e/support/sampleData';
+import { describeInBothLanguages, expect, test } from './support/scenario';
+
+describeInBothLanguages(() => {
+  test('wallet', async ({ app, page, customer, t, capture }) => {
+    await app.open('/wallet', customer);
+    await expect(page.getByText(t('wallet.empty.title'))).toBeVisible();
+    await capture('empty');
+
+    await customer.topUpWallet(200_000);
+    await customer.createOrder({ status: 'cancelled' });
+    await customer.topUpWallet(5_000, { cardNumber: TEST_CARDS.insufficientFunds });
+    await customer.topUpWallet(10_000, { cardNumber: TEST_CARDS.threeDSecure });
+    await expect(page.getByText(`${t('wallet.entries.pending')} ·`)).toBeVisible();
+    await capture('history');
+
+    await app.goOffline();
+    await expect(page.getByText(t('common.offlineReason')).filter({ visible: true })).toBeVisible();
+    await capture('offline');
+  });
+
+  test('wallet that does not load', async ({ app, page, customer, server, t, capture }) => {
+    let startFailing = () => {};
+    const failure = new Promise<void>((resolve) => (startFailing = resolve));
+    await page.route(`${server.urls.api}/wallet**`, async (route) => {
+      await failure;
+      await route.fulfill({ status: 502, headers: { 'Access-Control-Allow-Origin': '*' } });
+    });
+    await app.open('/wallet', customer);
+    await expect(page.getByText(t('wallet.transactions'))).toBeVisible();
+    await capture('loading');
+
+    startFailing();
+    await expect(page.getByText(t('common.errors.title'))).toBeVisible();
+    await capture('error');
+  });
+
+  test('top up', async ({ app, page, customer, t, capture }) => {
+    await customer.topUpWallet(2_000, { save: true });
+    await app.open('/wallet/top-up', customer);
+    await expect(page.getByRole('radio', { name: t('payments.newCard') })).toBeVisible();
+    await capture('top-up');
+
+    const amountField = page.getByRole('textbox', { name: t('wallet.topUp.amount') });
+    await page.getByRole('radio', { name: t('payments.applePay') }).click();
+    await amountField.fill('5');
+    await capture('top-up-invalid-amount');
+
+    await amountField.fill('112.25');
+    await enterCard(page, t, '4464040000000001');
+    await page.getByRole('textbox', { name: t('payments.card.expiry') }).fill('0120');
+    await submitTopUp(page, t);
+    await capture('top-up-invalid-card');
+
+    await enterCard(page, t, TEST_CARDS.declined, { save: true });
+    await submitTopUp(page, t);
+    await expect(page.getByRole('alert')).toBeVisible();
+    await capture('top-up-declined');
+  });
+
+  test('saved cards', async ({ app, page, customer, t, capture }) => {
+    await app.open('/account/cards', customer);
+    await expect(page.getByText(t('payments.savedCards.emptyTitle'))).toBeVisible();
+    await capture('cards-empty');
+
+    await customer.topUpWallet(2_000, { save: true });
+    await customer.topUpWallet(2_000, { cardNumber: TEST_CARDS.mastercard, save: true });
+    const deleteButton = page.getByRole('button', { name: 'Mastercard' });
+    await expect(deleteButton).toBeVisible();
+    await capture('cards');
+
+    await deleteButton.click();
+    await expect(page.getByText(t('payments.savedCards.consequence'))).toBeVisible();
+    await capture('cards-delete');
+  });
+});
