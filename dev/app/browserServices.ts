@@ -3,6 +3,7 @@ import { createSocketPushService } from '@/services/push';
 import { createSocketService } from '@/services/socket';
 import type { Services } from '@/services/types';
 
+import { browserImageSharing } from './browserImageSharing';
 import { browserLayout } from './browserLayout';
 import { browserLocation } from './browserLocation';
 import { browserNetwork } from './browserNetwork';
@@ -22,6 +23,7 @@ export function createBrowserServices(): Services {
     cardTokenizer: httpCardTokenizer,
     config: devConfig,
     haptics: { play: () => undefined },
+    imageSharing: browserImageSharing,
     layout: browserLayout,
     location: browserLocation,
     map: previewMap,

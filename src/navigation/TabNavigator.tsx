@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 
 import { TabBar } from '@/components/app/TabBar';
+import { useRatingPrompt } from '@/hooks/history/useRatingPrompt';
 import { usePushMessages } from '@/hooks/notifications/usePushMessages';
 import { OrdersScreen } from '@/screens/OrdersScreen';
 import { WalletScreen } from '@/screens/WalletScreen';
@@ -11,6 +12,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 
 export function TabNavigator() {
   usePushMessages();
+  useRatingPrompt();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
       {/* Home */}

@@ -1,4 +1,9 @@
 import { ChatScreen } from '@/screens/ChatScreen';
+import { HelpScreen } from '@/screens/HelpScreen';
+import { InvoiceScreen } from '@/screens/InvoiceScreen';
+import { OrderDetailScreen } from '@/screens/OrderDetailScreen';
+import { RateScreen } from '@/screens/RateScreen';
+import { ReportProblemScreen } from '@/screens/ReportProblemScreen';
 import { SavedCardsScreen } from '@/screens/SavedCardsScreen';
 import { TopUpScreen } from '@/screens/TopUpScreen';
 import { VehicleChoiceScreen } from '@/screens/VehicleChoiceScreen';
@@ -23,7 +28,11 @@ export const customerScreens = (
 
     <Stack.Screen name="Chat" component={ChatScreen} />
 
-    {/* History */}
+    <Stack.Screen name="OrderDetail" component={OrderDetailScreen} />
+    <Stack.Screen name="Rate" component={RateScreen} options={{ animation: 'slide_from_bottom' }} />
+    <Stack.Screen name="Invoice" component={InvoiceScreen} />
+    <Stack.Screen name="Help" component={HelpScreen} />
+    <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
 
     <Stack.Screen name="TopUp" component={TopUpScreen} />
     <Stack.Screen name="SavedCards" component={SavedCardsScreen} />

@@ -1,5 +1,6 @@
 /** What the app needs from the device. The entry point passes the implementations to App. */
-import type { ComponentType, PropsWithChildren } from 'react';
+import type { ComponentType, PropsWithChildren, RefObject } from 'react';
+import type { View } from 'react-native';
 
 import type { Coordinates } from '@/features/map/coordinates';
 
@@ -16,6 +17,7 @@ export interface Services {
   cardTokenizer: CardTokenizer;
   config: AppConfig;
   haptics: HapticsService;
+  imageSharing: ImageSharingService;
   layout: LayoutService;
   location: LocationService;
   map: MapService;
@@ -36,6 +38,11 @@ export type Unsubscribe = () => void;
 
 export interface HapticsService {
   play(feedback: 'selection' | 'success' | 'error'): void;
+}
+
+export interface ImageSharingService {
+  /** Offers a picture of the view in the share sheet. */
+  shareView(view: RefObject<View | null>, title: string): Promise<void>;
 }
 
 export interface LayoutService {

@@ -12,7 +12,7 @@ const OFFLINE_ENDPOINT_NAMES = new Set([
   'getProfile',
   'getWallet',
   'listWalletEntries',
-  'listOrders',
+  'listOrderPages',
 ]);
 
 type Queries = ReturnType<typeof baseApi.reducer>['queries'];

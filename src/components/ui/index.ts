@@ -21,6 +21,7 @@ export * from './ProgressBar';
 export * from './ProgressSteps';
 export * from './RadioMark';
 export * from './Screen';
+export * from './Section';
 export * from './Sheet';
 export * from './Skeleton';
 export * from './SwitchRow';

@@ -31,3 +31,12 @@ export function countDaysAgo(time: ConfigType): number {
   const today = convertToRiyadhTime(Date.now()).startOf('day');
   return today.diff(convertToRiyadhTime(time).startOf('day'), 'day');
 }
+
+/** Formats as the time for today, and as the date for earlier days. */
+export function formatTimeOrDate(time: string, language: Language): string {
+  return countDaysAgo(time) === 0 ? formatTime(time) : formatDate(time, language);
+}
+
+export function formatDateAndTime(time: string, language: Language): string {
+  return `${formatDate(time, language)} · ${formatTime(time)}`;
+}

@@ -13,6 +13,11 @@ export function isOrderActive(status: OrderStatus): boolean {
   return status === 'searching' || DELIVERY_STEPS.includes(status);
 }
 
+/** Tells whether the order ended without a delivery. */
+export function wasOrderStopped(status: OrderStatus): boolean {
+  return status === 'cancelled' || status === 'expired';
+}
+
 /** Returns the screen that shows an order in `status`. */
 export function getOrderScreen(status: OrderStatus): 'Searching' | 'Tracking' | 'OrderDetail' {
   if (status === 'searching') return 'Searching';

@@ -21,6 +21,12 @@ export const common = defineMessages(
     offlineReason: 'Available when you are back online',
     tabs: { Home: 'Home', Orders: 'Orders', Wallet: 'Wallet', Account: 'Account' },
     vehicles: { pickup: 'Pickup truck', van: 'Van', box: 'Box truck' },
+    discard: {
+      title: 'Discard what you wrote?',
+      message: 'It has not been sent yet.',
+      action: 'Discard',
+      keep: 'Keep writing',
+    },
     errors: {
       title: 'This did not load',
       timeout: 'This is taking too long. Try again.',
@@ -51,6 +57,12 @@ export const common = defineMessages(
     offlineReason: 'متاح عند عودة الاتصال',
     tabs: { Home: 'الرئيسية', Orders: 'طلباتي', Wallet: 'المحفظة', Account: 'حسابي' },
     vehicles: { pickup: 'ونيت', van: 'فان', box: 'دينا' },
+    discard: {
+      title: 'تجاهل ما كتبت؟',
+      message: 'لم يُرسل بعد.',
+      action: 'تجاهل',
+      keep: 'أكمل الكتابة',
+    },
     errors: {
       title: 'تعذّر التحميل',
       timeout: 'طال الانتظار. حاول مرة أخرى.',

@@ -5,6 +5,7 @@ import { createSocketService } from '../socket';
 import type { Services } from '../types';
 import { nativeApplePay } from './applePay';
 import { nativeHaptics } from './haptics';
+import { nativeImageSharing } from './imageSharing';
 import { nativeLayout } from './layout';
 import { nativeLocation } from './location';
 import { nativeMap } from './map';
@@ -23,6 +24,7 @@ export function createNativeServices(config: AppConfig): Services {
     cardTokenizer: httpCardTokenizer,
     config,
     haptics: nativeHaptics,
+    imageSharing: nativeImageSharing,
     layout: nativeLayout,
     location: nativeLocation,
     map: nativeMap,

@@ -8,7 +8,7 @@ interface WriteLifecycle {
 }
 
 /** Lets the next screen show a write's result at once, without waiting for its own request. */
-async function cacheOrder(_: unknown, { dispatch, queryFulfilled }: WriteLifecycle) {
+export async function cacheOrder(_: unknown, { dispatch, queryFulfilled }: WriteLifecycle) {
   const result = await queryFulfilled.catch(() => undefined);
   if (!result) return;
   const order = 'order' in result.data ? result.data.order : result.data;

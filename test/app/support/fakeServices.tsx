@@ -74,6 +74,7 @@ export function createFakeServices({ token }) {
       privacyUrl: 'https://example.com/privacy',
     },
     haptics: { play: jest.fn() },
+    imageSharing: { shareView: jest.fn(async () => undefined) },
     layout: nativeLayout,
     location: {
       getPermission: async () => 'granted',

@@ -1,0 +1,24 @@
+import { type RefObject, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { View } from 'react-native';
+import { toast } from 'sonner-native';
+
+import { useServices } from '@/services/context';
+import { useGetInvoiceQuery } from '@/store/api/historyApi';
+
+export function useInvoice(orderId: string, documentRef: RefObject<View | null>) {
+  const { t } = useTranslation();
+  const { imageSharing } = useServices();
+  const { data: invoice, error, isFetching, refetch } = useGetInvoiceQuery({ orderId });
+  const [isSharing, setIsSharing] = useState(false);
+
+  async function shareInvoice() {
+    setIsSharing(true);
+    await imageSharing
+      .shareView(documentRef, t('invoice.title'))
+      .catch(() => toast.error(t('invoice.shareFailed')));
+    setIsSharing(false);
+  }
+
+  return { invoice, error: isFetching ? undefined : error, refetch, isSharing, shareInvoice };
+}

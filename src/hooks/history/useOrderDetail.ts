@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { getOrderScreen } from '@/features/orders/status';
+import { useBookAgain } from '@/hooks/booking/useBookAgain';
+import type { OrderDetail } from '@/store/api/generated';
+import { useGetOrderQuery } from '@/store/api/ordersApi';
+
+type OrderScreenName = 'Chat' | 'Help' | 'Invoice' | 'PayOrder' | 'Rate' | 'Searching' | 'Tracking';
+
+export function useOrderDetail(orderId: string) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const bookAgain = useBookAgain();
+  const { currentData: order, error, isFetching, refetch } = useGetOrderQuery({ orderId });
+  const isUnpaid = order?.status === 'delivered' && order.paymentStatus === 'failed';
+  const openScreen = (name: OrderScreenName) => navigation.navigate(name, { orderId });
+
+  function chooseMainAction(loadedOrder: OrderDetail) {
+    const screenName = getOrderScreen(loadedOrder.status);
+    if (screenName !== 'OrderDetail') {
+      return { label: t('history.follow'), onPress: () => openScreen(screenName) };
+    }
+    if (isUnpaid) return { label: t('history.pay'), onPress: () => openScreen('PayOrder') };
+    if (loadedOrder.status === 'delivered') return undefined;
+    return { label: t('history.bookAgain'), onPress: () => bookAgain(loadedOrder) };
+  }
+
+  return {
+    order,
+    error: isFetching ? undefined : error,
+    refetch,
+    isUnpaid,
+    mainAction: order && chooseMainAction(order),
+    openScreen,
+  };
+}
