@@ -3,6 +3,7 @@
 import logging
 import time
 from collections.abc import Iterator
+from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
 from threading import Lock, Thread
 
@@ -32,13 +33,17 @@ class Fleet:
         Thread(target=self._run_ticks, daemon=True).start()
 
     def set_regular_drivers_online(self, online: bool) -> None:
-        for driver in self.drivers:
-            if not driver.account.reserve:
-                with driver.lock:
-                    if online:
-                        driver.go_online()
-                    else:
-                        driver.go_offline()
+        def set_driver_online(driver: SimulatedDriver) -> None:
+            with driver.lock:
+                if online:
+                    driver.go_online()
+                else:
+                    driver.go_offline()
+
+        drivers = [driver for driver in self.drivers if not driver.account.reserve]
+        # Together, their positions wait for one batch of the relay instead of one each.
+        with ThreadPoolExecutor(len(drivers)) as executor:
+            list(executor.map(set_driver_online, drivers))
 
     def assign_driver(self, order_id: str, full_name: str | None) -> SimulatedDriver:
         """Offer the order to one idle driver of each vehicle type until one can accept it."""

@@ -9,7 +9,7 @@ from humula.tracking.relay import Submission, relay_positions
 from humula.tracking.schemas import PositionAcknowledgement, PositionOutcome, PositionReport
 
 # Also the rate limit: a socket's next event waits for the batch of its previous one.
-BATCH_INTERVAL_SECONDS = 0.05
+BATCH_INTERVAL_SECONDS = 0.1
 
 _batcher = Batcher(relay_positions, BATCH_INTERVAL_SECONDS)
 
