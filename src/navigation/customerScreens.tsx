@@ -8,6 +8,7 @@ import { SavedCardsScreen } from '@/screens/SavedCardsScreen';
 import { TopUpScreen } from '@/screens/TopUpScreen';
 import { VehicleChoiceScreen } from '@/screens/VehicleChoiceScreen';
 import { VehicleGuideScreen } from '@/screens/VehicleGuideScreen';
+import { SearchingScreen } from '@/screens/SearchingScreen';
 
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -22,7 +23,7 @@ export const customerScreens = (
     <Stack.Screen name="VehicleChoice" component={VehicleChoiceScreen} />
     <Stack.Screen name="VehicleGuide" component={VehicleGuideScreen} />
 
-    {/* Confirmation */}
+    <Stack.Screen name="Searching" component={SearchingScreen} />
 
     {/* Tracking */}
 

@@ -1,5 +1,6 @@
 export { account } from './account';
 export { auth } from './auth';
+export { cancellation } from './cancellation';
 export { chat } from './chat';
 export { common } from './common';
 export { driver } from './driver';
@@ -11,6 +12,7 @@ export { payments } from './payments';
 export { photos } from './photos';
 export { price } from './price';
 export { rating } from './rating';
+export { searching } from './searching';
 export { sharing } from './sharing';
 export { tracking } from './tracking';
 export { units } from './units';

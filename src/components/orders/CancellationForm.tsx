@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, Card, Chip, Divider, Notice, Text, TextField } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { formatAmount } from '@/features/format/amount';
+import { formatCountdown } from '@/features/orders/deadlines';
+import { CANCELLATION_REASONS, useCancellation } from '@/hooks/orders/useCancellation';
+import type { CancellationTerms, OrderDetail } from '@/store/api/generated';
+
+import { AmountRow } from './PriceBreakdown';
+
+const MAX_REASON_LENGTH = 200;
+
+interface CancellationFormProps {
+  order: OrderDetail;
+  terms: CancellationTerms;
+}
+
+export function CancellationForm({ order, terms }: CancellationFormProps) {
+  const { t } = useTranslation();
+  const cancellation = useCancellation(order, terms);
+  const { feeHalalas, freeSeconds, reason, errorMessage, isOnline } = cancellation;
+  const fee = formatAmount(terms.lateFeeHalalas);
+  const freeMessage =
+    freeSeconds === null
+      ? t('cancellation.freeWhileSearching')
+      : t('cancellation.freeFor', { countdown: formatCountdown(freeSeconds), fee });
+  const isWallet = order.paymentMethod === 'wallet';
+
+  return (
+    <>
+      <Text color="textSecondary">
+        {feeHalalas > 0 ? t('cancellation.feeApplies', { fee }) : freeMessage}
+      </Text>
+      <Card>
+        <AmountRow label={t('cancellation.fee')} halalas={feeHalalas} />
+        <Divider />
+        <AmountRow
+          label={t(isWallet ? 'cancellation.walletRefund' : 'cancellation.cardRelease')}
+          halalas={order.totalHalalas - feeHalalas}
+        />
+      </Card>
+      <Text variant="label">{t('cancellation.reasonLabel')}</Text>
+      <View role="radiogroup" aria-label={t('cancellation.reasonLabel')} style={styles.reasons}>
+        {CANCELLATION_REASONS.map((choice) => (
+          <Chip
+            key={choice}
+            label={t(`cancellation.reasons.${choice}`)}
+            selected={choice === reason}
+            onPress={() => cancellation.toggleReason(choice)}
+          />
+        ))}
+      </View>
+      {reason === 'other' && (
+        <TextField
+          hideLabel
+          showCounter
+          label={t('cancellation.otherReasonLabel')}
+          maxLength={MAX_REASON_LENGTH}
+          value={cancellation.otherReason}
+          onChangeText={cancellation.setOtherReason}
+        />
+      )}
+      {!isOnline && <Notice tone="neutral" message={t('common.offlineReason')} />}
+      {isOnline && errorMessage && <Notice message={errorMessage} />}
+      <Button
+        variant="destructive"
+        label={
+          feeHalalas > 0 ? t('cancellation.confirmWithFee', { fee }) : t('cancellation.confirm')
+        }
+        disabled={!isOnline}
+        busy={cancellation.isCancelling}
+        onPress={cancellation.cancelOrder}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});
