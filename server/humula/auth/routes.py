@@ -1,3 +1,4 @@
+from typing import Any
 from urllib.parse import urlencode
 
 from apiflask import APIBlueprint
@@ -24,6 +25,12 @@ from humula.core.settings import get_settings
 CODE_SENDS_PER_ADDRESS = "10/minute;60/hour"
 SIGN_IN_ATTEMPTS_PER_ADDRESS = "60/minute"
 RELAYED_FIELDS = ("state", "id_token", "code", "error")
+CALLBACK_RESPONSES: dict[int | str, Any] = {
+    303: {
+        "description": "Redirects to `SIGN_IN_RETURN_URL` with the provider's fields",
+        "content": {"text/html": {}},
+    }
+}
 
 blueprint = APIBlueprint("auth", __name__, tag="Sign-in", url_prefix="/auth")
 
@@ -61,14 +68,7 @@ def get_provider_client(query: ProviderQuery) -> ProviderClient:
 
 
 @blueprint.post("/callback")
-@blueprint.doc(
-    responses={
-        303: {
-            "description": "Redirects to `SIGN_IN_RETURN_URL` with the provider's fields",
-            "content": {"text/html": {}},
-        }
-    }
-)
+@blueprint.doc(responses=CALLBACK_RESPONSES)
 def relay_provider_response() -> Response:
     """Pass the form that Apple or Google posts on to the app. Issues no credential."""
     fields = {name: request.form[name] for name in RELAYED_FIELDS if name in request.form}
