@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, ErrorState, Screen, Skeleton } from '@/components/ui';
 import { ItemCatalogForm } from '@/components/vehicles/ItemCatalogForm';
 import { RecommendationSummary } from '@/components/vehicles/RecommendationSummary';
+import { spacing } from '@/constants/theme';
 import { useVehicleGuide } from '@/hooks/vehicles/useVehicleGuide';
 
 export function VehicleGuideScreen() {
@@ -37,6 +38,7 @@ export function VehicleGuideScreen() {
         hasItems && (
           <Button
             variant="link"
+            style={{ paddingHorizontal: spacing.sm }}
             label={t('vehicles.guide.clear')}
             onPress={() => guide.setItemCounts({})}
           />

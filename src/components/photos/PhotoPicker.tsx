@@ -44,11 +44,13 @@ export function PhotoPicker({ photos }: { photos: PhotoUploads }) {
           <Chip
             icon="camera-outline"
             label={t('photos.camera')}
+            style={styles.source}
             onPress={() => addPhotos('camera')}
           />
           <Chip
             icon="images-outline"
             label={t('photos.library')}
+            style={styles.source}
             onPress={() => addPhotos('library')}
           />
         </View>
@@ -95,6 +97,7 @@ const styles = StyleSheet.create({
   picker: { gap: spacing.sm },
   heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  source: { flexGrow: 1 },
   removeTarget: {
     position: 'absolute',
     top: 0,

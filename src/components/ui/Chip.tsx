@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
 
@@ -15,9 +15,10 @@ interface ChipProps {
   /** For a chip over a map. */
   floating?: boolean;
   disabled?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, onPress, icon, selected, floating, disabled }: ChipProps) {
+export function Chip({ label, onPress, icon, selected, floating, disabled, style }: ChipProps) {
   const isOption = selected !== undefined;
   return (
     <Pressable
@@ -27,7 +28,7 @@ export function Chip({ label, onPress, icon, selected, floating, disabled }: Chi
       haptic={isOption}
       disabled={disabled}
       onPress={() => onPress()}
-      style={[styles.chip, selected && styles.selected, floating && styles.floating]}
+      style={[styles.chip, selected && styles.selected, floating && styles.floating, style]}
     >
       {icon && <Icon name={icon} size={18} color={selected || floating ? 'primary' : 'text'} />}
       <Text variant="label" color={selected ? 'primary' : 'text'} style={styles.label}>

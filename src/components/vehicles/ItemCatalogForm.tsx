@@ -32,6 +32,7 @@ export function ItemCatalogForm(props: ItemCatalogFormProps) {
             key={size.code}
             label={size.name}
             selected={size === selectedHomeSize}
+            style={styles.homeSize}
             onPress={() => onHomeSizeSelect(size)}
           />
         ))}
@@ -64,4 +65,5 @@ export function ItemCatalogForm(props: ItemCatalogFormProps) {
 
 const styles = StyleSheet.create({
   homeSizes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  homeSize: { flexGrow: 1, flexBasis: '40%' },
 });

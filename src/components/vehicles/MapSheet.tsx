@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { PropsWithChildren } from 'react';
-import { StyleSheet } from 'react-native';
+import { type PropsWithChildren, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { PanelHandle, SheetBackground } from '@/components/ui';
 import { spacing } from '@/constants/theme';
@@ -9,25 +9,35 @@ const COLLAPSED_HEIGHT = 150;
 
 /** Opens at `height`, where its content scrolls, and drags down to uncover the map behind it. */
 export function MapSheet({ height, children }: PropsWithChildren<{ height: number }>) {
+  // In a container of zero height BottomSheet loses its index, so it is mounted again afterwards.
+  const [hasHeight, setHasHeight] = useState(true);
   return (
-    <BottomSheet
-      index={1}
-      snapPoints={[COLLAPSED_HEIGHT, height]}
-      enableDynamicSizing={false}
-      animateOnMount={false}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      backgroundComponent={SheetBackground}
-      handleComponent={PanelHandle}
+    <View
+      style={[StyleSheet.absoluteFill, styles.container]}
+      onLayout={({ nativeEvent }) => setHasHeight(nativeEvent.layout.height > 0)}
     >
-      <BottomSheetScrollView contentContainerStyle={styles.content}>
-        {children}
-      </BottomSheetScrollView>
-    </BottomSheet>
+      {hasHeight && (
+        <BottomSheet
+          index={1}
+          snapPoints={[COLLAPSED_HEIGHT, height]}
+          enableDynamicSizing={false}
+          animateOnMount={false}
+          accessible={false}
+          accessibilityRole="none"
+          accessibilityLabel={null}
+          backgroundComponent={SheetBackground}
+          handleComponent={PanelHandle}
+        >
+          <BottomSheetScrollView contentContainerStyle={styles.content}>
+            {children}
+          </BottomSheetScrollView>
+        </BottomSheet>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  container: { pointerEvents: 'box-none' },
   content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
 });

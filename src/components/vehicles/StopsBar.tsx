@@ -29,7 +29,7 @@ export function StopsBar({ labels, onEdit, onSwap }: StopsBarProps) {
     >
       <StopMark kind={stop} />
       <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.label}>
-        {labels[stop]}
+        {removeAreaNames(labels[stop])}
       </Text>
     </Pressable>
   );
@@ -44,6 +44,11 @@ export function StopsBar({ labels, onEdit, onSwap }: StopsBarProps) {
       </View>
     </View>
   );
+}
+
+/** Shortens "Al Olaya, Riyadh" to "Al Olaya". */
+function removeAreaNames(label: string): string {
+  return label.replace(/[,،].*/, '');
 }
 
 const styles = StyleSheet.create({
