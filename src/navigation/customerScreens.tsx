@@ -6,6 +6,7 @@ import { RateScreen } from '@/screens/RateScreen';
 import { ReportProblemScreen } from '@/screens/ReportProblemScreen';
 import { SavedCardsScreen } from '@/screens/SavedCardsScreen';
 import { TopUpScreen } from '@/screens/TopUpScreen';
+import { TrackingScreen } from '@/screens/TrackingScreen';
 import { VehicleChoiceScreen } from '@/screens/VehicleChoiceScreen';
 import { VehicleGuideScreen } from '@/screens/VehicleGuideScreen';
 import { SearchingScreen } from '@/screens/SearchingScreen';
@@ -25,7 +26,7 @@ export const customerScreens = (
 
     <Stack.Screen name="Searching" component={SearchingScreen} />
 
-    {/* Tracking */}
+    <Stack.Screen name="Tracking" component={TrackingScreen} />
 
     <Stack.Screen name="Chat" component={ChatScreen} />
 
