@@ -1,12 +1,9 @@
-from threading import Event
-
 from dev.stack.isolation import delete_redis_keys
 from humula.core.database import db
 from humula.dispatch.tasks import release_unreachable_drivers
 from humula.orders.status import OrderStatus
 from tests.support.drivers import create_driver_order, send_position
 from tests.support.factories import create_driver_token
-from tests.support.sockets import EVENT_TIMEOUT_SECONDS
 
 
 def unverify_driver(driver):
@@ -67,11 +64,9 @@ def test_unverified_driver_cannot_read_their_order(assigned_order, driver, drive
 
 def test_unverified_driver_in_transit_loses_their_socket(customer, driver, connect_socket):
     create_driver_order(customer, driver, OrderStatus.IN_TRANSIT)
-    disconnected = Event()
     socket = connect_socket(create_driver_token(driver), "/driver")
-    socket.client.on("disconnect", lambda _reason: disconnected.set(), "/driver")
     unverify_driver(driver)
 
     release_unreachable_drivers.run()
 
-    assert disconnected.wait(EVENT_TIMEOUT_SECONDS)
+    assert socket.wait_for_disconnect()

@@ -1,5 +1,4 @@
 from datetime import timedelta
-from threading import Event
 from uuid import uuid4
 
 import pytest
@@ -27,7 +26,6 @@ from tests.support.factories import (
     create_token,
     save_row,
 )
-from tests.support.sockets import EVENT_TIMEOUT_SECONDS
 
 
 @pytest.fixture
@@ -133,14 +131,12 @@ def test_each_position_of_a_batch_has_its_own_outcome():
 
 
 def test_unverified_driver_is_disconnected_at_their_next_position(driver, driver_socket):
-    disconnected = Event()
-    driver_socket.client.on("disconnect", lambda _reason: disconnected.set(), "/driver")
     driver.verified = False
     db.session.commit()
 
     driver_socket.client.emit("driver:location", build_position_report(), "/driver")
 
-    assert disconnected.wait(EVENT_TIMEOUT_SECONDS)
+    assert driver_socket.wait_for_disconnect()
 
 
 @pytest.mark.parametrize(
