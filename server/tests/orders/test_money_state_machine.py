@@ -3,7 +3,7 @@
 from functools import partial
 from uuid import uuid4
 
-from hypothesis import HealthCheck, seed, settings
+from hypothesis import HealthCheck, Phase, seed, settings
 from hypothesis import strategies as st
 from hypothesis.stateful import (
     RuleBasedStateMachine,
@@ -204,6 +204,8 @@ def test_every_sequence_ends_with_a_clean_audit(app, clock, provider):
             max_examples=15,
             stateful_step_count=25,
             deadline=None,
+            # Shrinking a failure would take minutes.
+            phases=[Phase.generate],
             database=None,
             suppress_health_check=[HealthCheck.too_slow],
         ),
