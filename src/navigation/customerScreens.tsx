@@ -1,3 +1,5 @@
+import { PayOrderScreen } from '@/screens/PayOrderScreen';
+import { ReviewScreen } from '@/screens/ReviewScreen';
 import { ChatScreen } from '@/screens/ChatScreen';
 import { HelpScreen } from '@/screens/HelpScreen';
 import { InvoiceScreen } from '@/screens/InvoiceScreen';
@@ -24,7 +26,9 @@ export const customerScreens = (
     <Stack.Screen name="VehicleChoice" component={VehicleChoiceScreen} />
     <Stack.Screen name="VehicleGuide" component={VehicleGuideScreen} />
 
+    <Stack.Screen name="Review" component={ReviewScreen} />
     <Stack.Screen name="Searching" component={SearchingScreen} />
+    <Stack.Screen name="PayOrder" component={PayOrderScreen} />
 
     <Stack.Screen name="Tracking" component={TrackingScreen} />
 

@@ -102,6 +102,7 @@ class CancellationTerms(Schema):
 class OrderDetail(OrderSummary):
     """`cancellation` is null when the customer cannot cancel. Deadlines go by `server_time`."""
 
+    idempotency_key: str | None = Field(description="The key that created the order.")
     route: Route
     price: Price
     payment_method: PaymentMethod

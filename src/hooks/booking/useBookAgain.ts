@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { convertToDraft } from '@/features/booking/orderRequest';
 import type { OrderSummary } from '@/store/api/generated';
 import { useAppDispatch } from '@/store/hooks';
 import { draftReplaced } from '@/store/slices/bookingDraft';
@@ -10,11 +11,7 @@ export function useBookAgain() {
   const navigation = useNavigation();
 
   return (order: OrderSummary) => {
-    const { pickup, dropoff, vehicleCode, loaderCount, itemCounts } = order;
-    const itemDescription = order.itemDescription ?? '';
-    dispatch(
-      draftReplaced({ pickup, dropoff, vehicleCode, loaderCount, itemCounts, itemDescription }),
-    );
+    dispatch(draftReplaced(convertToDraft(order)));
     navigation.navigate('Review');
   };
 }

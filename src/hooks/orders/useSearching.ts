@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 
+import { convertToRetryDraft } from '@/features/booking/orderRequest';
 import { getOrderScreen } from '@/features/orders/status';
 import type { ScreenProps } from '@/navigation/types';
 import { useGetOrderQuery } from '@/store/api/ordersApi';
@@ -23,14 +24,7 @@ export function useSearching({ navigation, route }: ScreenProps<'Searching'>) {
 
   function retrySearch() {
     if (!order) return;
-    const { pickup, dropoff, vehicleCode, loaderCount, itemCounts, photoIds } = order;
-    dispatch(
-      draftReplaced({
-        ...{ pickup, dropoff, vehicleCode, loaderCount, itemCounts, photoIds },
-        itemDescription: order.itemDescription ?? '',
-        deliveryCodeEnabled: order.deliveryCode !== null,
-      }),
-    );
+    dispatch(draftReplaced(convertToRetryDraft(order)));
     navigation.replace('Review');
   }
 

@@ -723,6 +723,8 @@ export type OrderDetail = {
   dropoff: Place;
   endedAt: string | null;
   id: string;
+  /** The key that created the order. */
+  idempotencyKey: string | null;
   itemCounts: {
     [key: string]: number;
   };

@@ -4,7 +4,7 @@ import { exchangeMessages } from './chat';
 import { applyLanguage } from './language';
 import { monitorNetwork } from './network';
 import { dismissNotificationsAtSignOut, syncNotificationPermission } from './notifications';
-import { refreshOrders } from './orders';
+import { detectPlacedOrder, refreshOrders } from './orders';
 import { manageSession } from './session';
 import { manageSocket } from './socket';
 import { trackDriver } from './tracking';
@@ -21,6 +21,7 @@ export const EFFECTS: readonly Effect[] = [
   syncNotificationPermission,
   dismissNotificationsAtSignOut,
   refreshOrders,
+  detectPlacedOrder,
   trackDriver,
   manageSession,
 ];

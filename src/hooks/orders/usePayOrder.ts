@@ -1,0 +1,54 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { usePayment } from '@/hooks/payments/usePayment';
+import { usePaymentMethod } from '@/hooks/payments/usePaymentMethod';
+import type { ScreenProps } from '@/navigation/types';
+import { useServices } from '@/services/context';
+import { useGetOrderQuery } from '@/store/api/ordersApi';
+import { useAppDispatch } from '@/store/hooks';
+import { submitOrderPayment } from '@/store/orderSubmission';
+
+/** Pays for a delivered order whose capture was refused, and leaves once nothing is due. */
+export function usePayOrder({ navigation, route }: ScreenProps<'PayOrder'>) {
+  const { orderId } = route.params;
+  const dispatch = useAppDispatch();
+  const { haptics } = useServices();
+  const { currentData: order, error, isFetching, refetch } = useGetOrderQuery({ orderId });
+  const amountHalalas = order?.totalHalalas ?? 0;
+  const paymentMethod = usePaymentMethod({ amountHalalas, allowWallet: true });
+  const { pay, isPaying } = usePayment(paymentMethod);
+  const [failureMessage, setFailureMessage] = useState<string>();
+  const isSettled = order !== undefined && order.status !== 'delivered';
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isSettled) navigation.popTo('OrderDetail', { orderId });
+    }, [isSettled, navigation, orderId]),
+  );
+
+  async function payOrder() {
+    setFailureMessage(undefined);
+    const outcome = await pay({
+      scope: 'repayment',
+      amountHalalas,
+      details: orderId,
+      submit: (idempotencyKey, source) =>
+        dispatch(submitOrderPayment(idempotencyKey, orderId, source)),
+    });
+    if (outcome.status === 'cancelled') return;
+    haptics.play(outcome.status === 'succeeded' ? 'success' : 'error');
+    if (outcome.status === 'failed') setFailureMessage(outcome.message);
+  }
+
+  return {
+    order,
+    error: isFetching ? undefined : error,
+    refetch,
+    paymentMethod,
+    // A held payment is being captured.
+    isBusy: isPaying || order?.paymentStatus !== 'failed',
+    failureMessage,
+    payOrder,
+  };
+}
