@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '@/components/app/TabBar';
 import { useRatingPrompt } from '@/hooks/history/useRatingPrompt';
 import { usePushMessages } from '@/hooks/notifications/usePushMessages';
+import { HomeScreen } from '@/screens/HomeScreen';
 import { OrdersScreen } from '@/screens/OrdersScreen';
 import { WalletScreen } from '@/screens/WalletScreen';
 
@@ -15,7 +16,7 @@ export function TabNavigator() {
   useRatingPrompt();
   return (
     <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
-      {/* Home */}
+      <Tab.Screen name="Home" component={HomeScreen} />
 
       <Tab.Screen name="Orders" component={OrdersScreen} />
 

@@ -6,7 +6,10 @@ import { InvoiceScreen } from '@/screens/InvoiceScreen';
 import { OrderDetailScreen } from '@/screens/OrderDetailScreen';
 import { RateScreen } from '@/screens/RateScreen';
 import { ReportProblemScreen } from '@/screens/ReportProblemScreen';
+import { LocationPickerScreen } from '@/screens/LocationPickerScreen';
 import { SavedCardsScreen } from '@/screens/SavedCardsScreen';
+import { SavedPlacesScreen } from '@/screens/SavedPlacesScreen';
+import { SavePlaceScreen } from '@/screens/SavePlaceScreen';
 import { TopUpScreen } from '@/screens/TopUpScreen';
 import { TrackingScreen } from '@/screens/TrackingScreen';
 import { VehicleChoiceScreen } from '@/screens/VehicleChoiceScreen';
@@ -21,7 +24,13 @@ export const customerScreens = (
   <>
     <Stack.Screen name="Tabs" component={TabNavigator} />
 
-    {/* Stops */}
+    <Stack.Screen
+      name="LocationPicker"
+      component={LocationPickerScreen}
+      getId={({ params }) => (params.isEditing ? `edit-${params.stop}` : params.stop)}
+    />
+    <Stack.Screen name="SavedPlaces" component={SavedPlacesScreen} />
+    <Stack.Screen name="SavePlace" component={SavePlaceScreen} />
 
     <Stack.Screen name="VehicleChoice" component={VehicleChoiceScreen} />
     <Stack.Screen name="VehicleGuide" component={VehicleGuideScreen} />

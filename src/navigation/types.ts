@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { SavedPlaceEntry, SavedPlaceKind } from '@/store/api/generated';
+
 import type { PendingCode } from '@/features/auth/code';
 
 export type TabParams = {
@@ -47,6 +49,7 @@ export type StackParams = {
 
   // Account
   SavedPlaces: undefined;
+  SavePlace: { kind: SavedPlaceKind; savedPlace?: SavedPlaceEntry };
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

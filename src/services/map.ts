@@ -1,4 +1,4 @@
-import type { ComponentType, PropsWithChildren } from 'react';
+import type { ComponentType, PropsWithChildren, Ref } from 'react';
 
 import type { MARKER_IMAGES } from '@/constants/markers';
 import type { Coordinates } from '@/features/map/coordinates';
@@ -10,7 +10,19 @@ export interface MapService {
   Line: ComponentType<MapLineProps>;
 }
 
+/** A distance on the screen in points, to the right and down. */
+export interface MapOffset {
+  x: number;
+  y: number;
+}
+
+export interface MapHandle {
+  /** Centres the point at `offset` from the present centre, and reports it to `onPanEnd`. */
+  panBy(offset: MapOffset): void;
+}
+
 export type MapCanvasProps = PropsWithChildren<{
+  ref?: Ref<MapHandle>;
   /** The points that the camera frames at first, and again whenever `focusKey` changes. */
   focus: readonly Coordinates[];
   focusKey?: string | number;

@@ -13,6 +13,7 @@ const OFFLINE_ENDPOINT_NAMES = new Set([
   'getWallet',
   'listWalletEntries',
   'listOrderPages',
+  'listSavedPlaces',
 ]);
 
 type Queries = ReturnType<typeof baseApi.reducer>['queries'];

@@ -5,6 +5,7 @@ import { bookingDraftSlice } from './slices/bookingDraft';
 import { chatOutboxSlice } from './slices/chatOutbox';
 import { chatThreadsSlice, latestThreadsTransform } from './slices/chatThreads';
 import { driverPositionSlice } from './slices/driverPosition';
+import { deviceLocationSlice } from './slices/deviceLocation';
 import { networkSlice } from './slices/network';
 import { notificationPermissionSlice } from './slices/notificationPermission';
 import { paymentsSlice } from './slices/payments';
@@ -20,6 +21,7 @@ export function createRootReducer() {
       transforms: [latestThreadsTransform],
     }),
     driverPosition: driverPositionSlice.reducer,
+    deviceLocation: deviceLocationSlice.reducer,
     network: networkSlice.reducer,
     notificationPermission: persistSlice(
       'notificationPermission',

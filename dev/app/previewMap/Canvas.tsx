@@ -1,4 +1,4 @@
-import { type PointerEvent, useRef, useState } from 'react';
+import { type PointerEvent, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { mapColors } from '@/constants/theme';
@@ -23,7 +23,7 @@ export function Canvas(props: MapCanvasProps) {
   );
 }
 
-function Surface(props: MapCanvasProps & { size: Size }) {
+function Surface({ ref, ...props }: MapCanvasProps & { size: Size }) {
   const { size, insets, interactive = true, onPanStart, onPanEnd, children } = props;
   const [region] = useState(() => calculateRegion(props.focus));
   const [pannedCenter, setPannedCenter] = useState<Viewport['center']>();
@@ -42,6 +42,18 @@ function Surface(props: MapCanvasProps & { size: Size }) {
     pixelsPerDegree,
     center: { ...center, lat: center.lat + (top - bottom) / 2 / pixelsPerDegree },
   };
+
+  useImperativeHandle(ref, () => ({
+    panBy({ x, y }) {
+      const target = unprojectPoint(
+        { ...viewport, center },
+        size.width / 2 + x,
+        size.height / 2 + y,
+      );
+      setPannedCenter(target);
+      onPanEnd?.(target);
+    },
+  }));
 
   function startDrag(event: PointerEvent<SVGSVGElement>) {
     event.currentTarget.setPointerCapture(event.pointerId);

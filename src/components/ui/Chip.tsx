@@ -14,11 +14,14 @@ interface ChipProps {
   selected?: boolean;
   /** For a chip over a map. */
   floating?: boolean;
+  /** Cuts off a long label. */
+  singleLine?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Chip({ label, onPress, icon, selected, floating, disabled, style }: ChipProps) {
+export function Chip(props: ChipProps) {
+  const { label, onPress, icon, selected, floating, singleLine, disabled, style } = props;
   const isOption = selected !== undefined;
   return (
     <Pressable
@@ -31,7 +34,12 @@ export function Chip({ label, onPress, icon, selected, floating, disabled, style
       style={[styles.chip, selected && styles.selected, floating && styles.floating, style]}
     >
       {icon && <Icon name={icon} size={18} color={selected || floating ? 'primary' : 'text'} />}
-      <Text variant="label" color={selected ? 'primary' : 'text'} style={styles.label}>
+      <Text
+        variant="label"
+        color={selected ? 'primary' : 'text'}
+        numberOfLines={singleLine ? 1 : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>

@@ -1,13 +1,23 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 /** Holds any way of leaving the screen while it has unsaved text. Pass the result to DiscardDialog. */
 export function useDiscardGuard(hasUnsavedText: boolean) {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction>();
-  usePreventRemove(hasUnsavedText, ({ data }) => setHeldAction(data.action));
+  const isSaved = useRef(false);
+  usePreventRemove(hasUnsavedText, ({ data }) =>
+    isSaved.current ? navigation.dispatch(data.action) : setHeldAction(data.action),
+  );
+
+  /** Goes back without asking, once the text is saved. */
+  function leave() {
+    isSaved.current = true;
+    navigation.goBack();
+  }
 
   return {
+    leave,
     visible: heldAction !== undefined,
     onClose: () => setHeldAction(undefined),
     onDiscard: () => heldAction && navigation.dispatch(heldAction),

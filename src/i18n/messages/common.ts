@@ -23,7 +23,7 @@ export const common = defineMessages(
     vehicles: { pickup: 'Pickup truck', van: 'Van', box: 'Box truck' },
     discard: {
       title: 'Discard what you wrote?',
-      message: 'It has not been sent yet.',
+      message: 'It has not been saved.',
       action: 'Discard',
       keep: 'Keep writing',
     },
@@ -59,7 +59,7 @@ export const common = defineMessages(
     vehicles: { pickup: 'ونيت', van: 'فان', box: 'دينا' },
     discard: {
       title: 'تجاهل ما كتبت؟',
-      message: 'لم يُرسل بعد.',
+      message: 'لم يُحفظ بعد.',
       action: 'تجاهل',
       keep: 'أكمل الكتابة',
     },

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import MapView, {
   type Details,
@@ -14,7 +14,7 @@ import { mapColors } from '@/constants/theme';
 import type { Coordinates } from '@/features/map/coordinates';
 import { calculateRegion } from '@/features/map/region';
 
-import type { MapCanvasProps, MapLineProps, MapMarkerProps, MapService } from '../map';
+import type { MapCanvasProps, MapLineProps, MapMarkerProps, MapOffset, MapService } from '../map';
 
 const CAMERA_DURATION_MS = 300;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
@@ -38,7 +38,7 @@ function buildRegion(points: readonly Coordinates[]): Region {
   return { ...convertToLatLng(center), latitudeDelta: latSpan, longitudeDelta: lngSpan };
 }
 
-function Canvas(props: MapCanvasProps) {
+function Canvas({ ref, ...props }: MapCanvasProps) {
   const { focus, focusKey, insets, interactive = true, onPanStart, onPanEnd, children } = props;
   const map = useRef<MapView>(null);
   const isPanning = useRef(false);
@@ -55,6 +55,16 @@ function Canvas(props: MapCanvasProps) {
   useEffect(() => {
     if (isReady) moveCamera();
   }, [isReady, focusKey]);
+
+  async function panBy({ x, y }: MapOffset) {
+    const mapView = map.current;
+    if (!mapView) return;
+    const origin = await mapView.pointForCoordinate((await mapView.getCamera()).center);
+    const center = await mapView.coordinateForPoint({ x: origin.x + x, y: origin.y + y });
+    mapView.animateCamera({ center }, { duration: CAMERA_DURATION_MS });
+    onPanEnd?.({ lat: center.latitude, lng: center.longitude });
+  }
+  useImperativeHandle(ref, () => ({ panBy }));
 
   function startPan(_: Region, { isGesture }: Details) {
     if (!isGesture) return;

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { OrderProgress } from '@/components/orders/OrderProgress';
+import { Button, Card, Icon, Text } from '@/components/ui';
+import { VehicleArtwork } from '@/components/vehicles/VehicleArtwork';
+import { spacing } from '@/constants/theme';
+import { formatAmount } from '@/features/format/amount';
+import { formatDuration } from '@/features/format/travel';
+import { extractFirstName } from '@/features/home/greeting';
+import { useArrivalEstimate } from '@/hooks/tracking/useArrivalEstimate';
+import type { OrderDetail, OrderStatus, VehicleCode } from '@/store/api/generated';
+
+const TITLED_STATUSES = [
+  'searching',
+  'assigned',
+  'arrived_pickup',
+  'loading',
+  'in_transit',
+] as const;
+
+interface ActiveOrderCardProps {
+  order: OrderDetail;
+  onOpen: () => void;
+  onPay: () => void;
+}
+
+export function ActiveOrderCard({ order, onOpen, onPay }: ActiveOrderCardProps) {
+  const { t } = useTranslation();
+  const estimate = useArrivalEstimate(order);
+
+  if (order.paymentStatus === 'failed') {
+    return (
+      <Card variant="tinted">
+        <Summary
+          vehicleCode={order.vehicleCode}
+          title={t('home.unpaid.title')}
+          caption={t('home.unpaid.message', { amount: formatAmount(order.totalHalalas) })}
+        />
+        <Button label={t('home.unpaid.action')} onPress={onPay} />
+      </Card>
+    );
+  }
+
+  const name = extractFirstName(order.driver?.fullName ?? '');
+  const caption = estimate
+    ? t(estimate.estimated ? 'tracking.arrivesAbout' : 'tracking.arrives', {
+        duration: formatDuration(estimate.durationSeconds, t),
+      })
+    : t('places.picker.otherStop.dropoff', { label: order.dropoff.label });
+  return (
+    <Card variant="tinted" onPress={onOpen}>
+      <View style={styles.row}>
+        <Summary
+          vehicleCode={order.vehicleCode}
+          title={t(getTitleKey(order.status), { name })}
+          caption={caption}
+        />
+        <Icon name="chevron-forward" size={20} color="textSecondary" />
+      </View>
+      <OrderProgress status={order.status} />
+    </Card>
+  );
+}
+
+function getTitleKey(status: OrderStatus) {
+  return `home.statuses.${TITLED_STATUSES.find((titled) => titled === status) ?? 'delivered'}` as const;
+}
+
+function Summary(props: { vehicleCode: VehicleCode; title: string; caption: string }) {
+  return (
+    <View style={[styles.row, styles.summary]}>
+      <VehicleArtwork code={props.vehicleCode} />
+      <View style={styles.text}>
+        <Text variant="bodyStrong">{props.title}</Text>
+        <Text variant="caption" color="textSecondary">
+          {props.caption}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  summary: { flexGrow: 1, flexShrink: 1 },
+  text: { flex: 1 },
+});

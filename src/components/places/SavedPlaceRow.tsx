@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton, ListRow } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { formatAddress, getSavedPlaceName, SAVED_PLACE_ICONS } from '@/features/places/savedPlaces';
+import type { SavedPlaceEntry } from '@/store/api/generated';
+
+interface SavedPlaceRowProps {
+  place: SavedPlaceEntry;
+  onEdit: () => void;
+  onDelete: () => void;
+}
+
+export function SavedPlaceRow({ place, onEdit, onDelete }: SavedPlaceRowProps) {
+  const { t } = useTranslation();
+  const name = getSavedPlaceName(place, t);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.place}>
+        <ListRow
+          icon={SAVED_PLACE_ICONS[place.kind]}
+          tone="primary"
+          title={name}
+          subtitle={formatAddress(place)}
+          trailing={null}
+          onPress={onEdit}
+        />
+      </View>
+      <IconButton
+        icon="trash-outline"
+        label={t('places.saved.deleteNamed', { name })}
+        onPress={onDelete}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', marginEnd: -spacing.md },
+  place: { flex: 1 },
+});

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { IconButton, TextField } from '@/components/ui';
+import { colors, spacing } from '@/constants/theme';
+import type { PlaceSearch } from '@/hooks/places/usePlaceSearch';
+
+/** Long enough for a pasted message with a link. */
+const MAX_QUERY_LENGTH = 1000;
+
+export function SearchField({ search }: { search: PlaceSearch }) {
+  const { t } = useTranslation();
+  const controls = (
+    <View style={styles.controls}>
+      {search.isSearching && <ActivityIndicator aria-hidden color={colors.textSecondary} />}
+      <IconButton
+        icon="close"
+        label={t(search.text ? 'places.search.clear' : 'places.search.close')}
+        onPress={search.text ? () => search.setText('') : search.close}
+      />
+    </View>
+  );
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        hideLabel
+        variant="filled"
+        icon="search"
+        label={t('places.search.label')}
+        autoFocus={search.isOpen}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        maxLength={MAX_QUERY_LENGTH}
+        value={search.text}
+        trailing={search.isOpen && controls}
+        onChangeText={search.setText}
+        onFocus={search.open}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  controls: { flexDirection: 'row', alignItems: 'center', marginEnd: -spacing.sm },
+});

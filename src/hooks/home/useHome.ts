@@ -1,0 +1,59 @@
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { extractFirstName, getDayPeriod } from '@/features/home/greeting';
+import { getOrderScreen } from '@/features/orders/status';
+import { extractPlace } from '@/features/places/stops';
+import { useKnownPlaces } from '@/hooks/places/useKnownPlaces';
+import type { OrderSummary, Place, SavedPlaceKind } from '@/store/api/generated';
+import { useGetActiveOrderQuery } from '@/store/api/ordersApi';
+import { useGetProfileQuery } from '@/store/api/profileApi';
+import { useAppDispatch } from '@/store/hooks';
+import { locateDevice } from '@/store/places';
+import { draftUpdated } from '@/store/slices/bookingDraft';
+
+export function useHome() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const { data: profile } = useGetProfileQuery(undefined, { refetchOnMountOrArgChange: false });
+  const activeOrderQuery = useGetActiveOrderQuery();
+  const known = useKnownPlaces();
+  const [dayPeriod, setDayPeriod] = useState(() => getDayPeriod(Date.now()));
+
+  useFocusEffect(
+    useCallback(() => {
+      setDayPeriod(getDayPeriod(Date.now()));
+      void dispatch(locateDevice({ canAskAgain: false }));
+    }, [dispatch]),
+  );
+
+  function startFrom(place: Place) {
+    dispatch(draftUpdated({ pickup: extractPlace(place), dropoff: null }));
+    navigation.navigate('LocationPicker', { stop: 'dropoff' });
+  }
+
+  const activeOrder = activeOrderQuery.data?.order;
+  const lastMove = known.recentOrders?.find((order) => order.status === 'completed');
+  const isLoaded = activeOrder !== undefined && known.recentOrders !== undefined;
+  return {
+    greeting: t(`home.greetings.${dayPeriod}`, { name: extractFirstName(profile?.fullName ?? '') }),
+    activeOrder,
+    // A second order cannot be confirmed while one is active.
+    repeatableOrder: activeOrder ? undefined : lastMove,
+    savedPlaces: known.savedPlaces,
+    recentPlaces: known.recentPlaces,
+    isLoaded,
+    isNewCustomer: !activeOrder && known.recentOrders?.length === 0,
+    error: isLoaded ? undefined : (activeOrderQuery.error ?? known.error),
+    retry: () => Promise.all([activeOrderQuery.refetch(), known.retry()]),
+    startBooking: () => navigation.navigate('LocationPicker', { stop: 'pickup' }),
+    startFrom,
+    addPlace: (kind: SavedPlaceKind) => navigation.navigate('SavePlace', { kind }),
+    openSavedPlaces: () => navigation.navigate('SavedPlaces'),
+    openOrder: ({ id, status }: OrderSummary) =>
+      navigation.navigate(getOrderScreen(status), { orderId: id }),
+    payOrder: ({ id }: OrderSummary) => navigation.navigate('PayOrder', { orderId: id }),
+  };
+}

@@ -1,0 +1,60 @@
+import { defineMessages } from '../defineMessages';
+
+export const home = defineMessages(
+  {
+    greetings: {
+      morning: 'Good morning, {{name}}',
+      afternoon: 'Good afternoon, {{name}}',
+      evening: 'Good evening, {{name}}',
+    },
+    whereToPickUp: 'Where to pick up?',
+    recenter: 'Show my location',
+    statuses: {
+      searching: 'Finding your driver',
+      assigned: '{{name}} is on the way',
+      arrived_pickup: '{{name}} has arrived',
+      loading: 'Loading your items',
+      in_transit: 'Your items are on the way',
+      delivered: 'Your items have arrived',
+    },
+    unpaid: {
+      title: 'Your last move is unpaid',
+      message: 'We could not collect {{amount}}. Pay it to book again.',
+      action: 'Pay another way',
+    },
+    lastMove: 'Last move · {{date}}',
+    bookAgain: 'Book again',
+    welcome: {
+      title: 'From one sofa to a whole home',
+      message: 'Choose two points and see the full price before you confirm.',
+    },
+  },
+  {
+    greetings: {
+      morning: 'صباح الخير، {{name}}',
+      afternoon: 'مساء الخير، {{name}}',
+      evening: 'مساء الخير، {{name}}',
+    },
+    whereToPickUp: 'من أين نستلم؟',
+    recenter: 'اعرض موقعي',
+    statuses: {
+      searching: 'نبحث لك عن سائق',
+      assigned: '{{name}} في الطريق إليك',
+      arrived_pickup: 'وصل {{name}}',
+      loading: 'جارٍ تحميل أغراضك',
+      in_transit: 'أغراضك في الطريق',
+      delivered: 'وصلت أغراضك',
+    },
+    unpaid: {
+      title: 'آخر نقلة لم تُدفع',
+      message: 'تعذّر خصم {{amount}}. ادفع المبلغ لتحجز من جديد.',
+      action: 'ادفع بطريقة أخرى',
+    },
+    lastMove: 'آخر نقلة · {{date}}',
+    bookAgain: 'احجز مرة أخرى',
+    welcome: {
+      title: 'من كنبة واحدة إلى بيت كامل',
+      message: 'حدّد الموقعين واعرف السعر كاملًا قبل التأكيد.',
+    },
+  },
+);
