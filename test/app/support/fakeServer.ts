@@ -8,6 +8,13 @@ export const PROFILE = {
   pushEnabled: true,
 };
 
+const NEW_CUSTOMER_ROUTES = {
+  'GET /me': PROFILE,
+  'GET /orders': { items: [], nextCursor: null },
+  'GET /orders/active': { order: null },
+  'GET /saved-places': { items: [] },
+};
+
 export const buildRefusal = (status, code, message = code, details = undefined) =>
   new Response(JSON.stringify({ code, message, details }), { status });
 
@@ -18,7 +25,7 @@ export const failConnection = () => Promise.reject(new TypeError('Network reques
  * Response, or a function of the recorded request that returns either.
  */
 export function startFakeServer(routes = {}) {
-  const replies = { 'GET /me': PROFILE, ...routes };
+  const replies = { ...NEW_CUSTOMER_ROUTES, ...routes };
   const requests = [];
 
   globalThis.fetch = async (request) => {
