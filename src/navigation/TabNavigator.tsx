@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { TabBar } from '@/components/app/TabBar';
 import { useRatingPrompt } from '@/hooks/history/useRatingPrompt';
 import { usePushMessages } from '@/hooks/notifications/usePushMessages';
+import { AccountScreen } from '@/screens/AccountScreen';
 import { HomeScreen } from '@/screens/HomeScreen';
 import { OrdersScreen } from '@/screens/OrdersScreen';
 import { WalletScreen } from '@/screens/WalletScreen';
@@ -22,7 +23,7 @@ export function TabNavigator() {
 
       <Tab.Screen name="Wallet" component={WalletScreen} />
 
-      {/* Account */}
+      <Tab.Screen name="Account" component={AccountScreen} />
     </Tab.Navigator>
   );
 }

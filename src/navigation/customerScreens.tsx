@@ -1,20 +1,23 @@
-import { PayOrderScreen } from '@/screens/PayOrderScreen';
-import { ReviewScreen } from '@/screens/ReviewScreen';
+import { AddPhoneCodeScreen } from '@/screens/AddPhoneCodeScreen';
+import { AddPhoneScreen } from '@/screens/AddPhoneScreen';
 import { ChatScreen } from '@/screens/ChatScreen';
+import { DeleteAccountScreen } from '@/screens/DeleteAccountScreen';
 import { HelpScreen } from '@/screens/HelpScreen';
 import { InvoiceScreen } from '@/screens/InvoiceScreen';
+import { LocationPickerScreen } from '@/screens/LocationPickerScreen';
 import { OrderDetailScreen } from '@/screens/OrderDetailScreen';
+import { PayOrderScreen } from '@/screens/PayOrderScreen';
 import { RateScreen } from '@/screens/RateScreen';
 import { ReportProblemScreen } from '@/screens/ReportProblemScreen';
-import { LocationPickerScreen } from '@/screens/LocationPickerScreen';
+import { ReviewScreen } from '@/screens/ReviewScreen';
 import { SavedCardsScreen } from '@/screens/SavedCardsScreen';
 import { SavedPlacesScreen } from '@/screens/SavedPlacesScreen';
 import { SavePlaceScreen } from '@/screens/SavePlaceScreen';
+import { SearchingScreen } from '@/screens/SearchingScreen';
 import { TopUpScreen } from '@/screens/TopUpScreen';
 import { TrackingScreen } from '@/screens/TrackingScreen';
 import { VehicleChoiceScreen } from '@/screens/VehicleChoiceScreen';
 import { VehicleGuideScreen } from '@/screens/VehicleGuideScreen';
-import { SearchingScreen } from '@/screens/SearchingScreen';
 
 import { Stack } from './stack';
 import { TabNavigator } from './TabNavigator';
@@ -52,6 +55,8 @@ export const customerScreens = (
     <Stack.Screen name="TopUp" component={TopUpScreen} />
     <Stack.Screen name="SavedCards" component={SavedCardsScreen} />
 
-    {/* Account */}
+    <Stack.Screen name="AddPhone" component={AddPhoneScreen} />
+    <Stack.Screen name="AddPhoneCode" component={AddPhoneCodeScreen} />
+    <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
   </>
 );

@@ -50,6 +50,9 @@ export type StackParams = {
   // Account
   SavedPlaces: undefined;
   SavePlace: { kind: SavedPlaceKind; savedPlace?: SavedPlaceEntry };
+  AddPhone: undefined;
+  AddPhoneCode: PendingCode;
+  DeleteAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

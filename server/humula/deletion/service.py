@@ -14,7 +14,7 @@ from humula.deletion.errors import (
     BalanceBlocksDeletionError,
     PendingPaymentBlocksDeletionError,
 )
-from humula.deletion.schemas import DeletionBlockers
+from humula.deletion.schemas import BlockingOrder, DeletionBlockers
 from humula.notifications import erasure as notifications_erasure
 from humula.orders import erasure as orders_erasure
 from humula.orders.queries import find_active_order
@@ -46,9 +46,8 @@ ERASURE_MODULES = (
 def find_blockers(customer_id: UUID) -> DeletionBlockers:
     active_order = find_active_order(customer_id)
     return DeletionBlockers(
-        active_order_id=active_order.id if active_order else None,
-        has_pending_top_up=has_pending_top_up(customer_id),
-        has_pending_refund=has_pending_refund(customer_id),
+        active_order=BlockingOrder.model_validate(active_order) if active_order else None,
+        has_pending_payment=has_pending_top_up(customer_id) or has_pending_refund(customer_id),
         balance_halalas=get_balance(customer_id),
     )
 
@@ -68,9 +67,9 @@ def delete_account(user_id: UUID) -> None:
 
 
 def _enforce_blockers(blockers: DeletionBlockers) -> None:
-    if blockers.active_order_id is not None:
-        raise ActiveOrderBlocksDeletionError(order_id=blockers.active_order_id)
-    if blockers.has_pending_top_up or blockers.has_pending_refund:
+    if blockers.active_order is not None:
+        raise ActiveOrderBlocksDeletionError(order_id=blockers.active_order.id)
+    if blockers.has_pending_payment:
         raise PendingPaymentBlocksDeletionError
     if blockers.balance_halalas > 0:
         raise BalanceBlocksDeletionError(balance=format_amount(blockers.balance_halalas))

@@ -9,13 +9,18 @@ from sqlalchemy import text
 import humula
 from humula.auth.models import AuthUser
 from humula.auth.tasks import revoke_apple_grants
+from humula.core.clock import get_current_time
 from humula.core.database import Base, db
 from humula.deletion.service import ERASURE_MODULES
+from humula.invoices.models import Invoice
+from humula.orders.delivery import deliver_order
+from humula.orders.locking import lock_order
 from humula.orders.status import OrderStatus
 from humula.payments.cards import purge_deleted_cards
 from humula.photos.service import attach_photos
 from humula.photos.storage import build_photo_path
 from tests.support.chat import send_as_customer, send_as_driver
+from tests.support.drivers import send_position
 from tests.support.factories import AQIQ, OLAYA, create_customer, create_driver, create_order
 from tests.support.payments import build_card_source, post_top_up
 from tests.support.photos import create_photo
@@ -43,7 +48,8 @@ def order(customer):
     return create_order(
         customer,
         status=OrderStatus.IN_TRANSIT,
-        driver_id=create_driver().id,
+        driver=create_driver(),
+        assigned_at=get_current_time(),
         item_description="Grandmother's piano",
         item_counts={"wardrobe": 2},
     )
@@ -83,17 +89,30 @@ def saved_place_details(client):
 
 
 @pytest.fixture
-def order_details(order, photo):
+def live_order_details(client, order, photo):
     messages = [send_as_customer(order, "Gate code 8841"), send_as_driver(order, "Hello Mrs Q")]
-    order.status = OrderStatus.COMPLETED
-    db.session.commit()
+    send_position(order.driver, orderId=str(order.id), lat=24.72345, lng=46.68765)
+    share_url = client.put(f"/orders/{order.id}/share-link").json["url"]
     return [
         *map(str, [*OLAYA.values(), *AQIQ.values(), photo.id]),
         *(message.body for message in messages),
+        *("24.72345", "46.68765", "wardrobe"),
+        share_url.rpartition("/")[2],
         order.polyline,
         order.item_description,
-        "wardrobe",
     ]
+
+
+@pytest.fixture
+def order_details(client, customer, order, live_order_details):
+    deliver_order(lock_order(order.id))
+    db.session.commit()
+    review, description = "Careful with my piano", "A scratch on the lid"
+    photo_id = str(create_photo(customer).id)
+    client.put(f"/orders/{order.id}/rating", json={"stars": 4, "review": review})
+    report = {"category": "damage", "description": description, "photoIds": [photo_id]}
+    client.post(f"/orders/{order.id}/reports", json=report | {"clientReportId": str(uuid4())})
+    return [*live_order_details, review, description, photo_id]
 
 
 @pytest.fixture
@@ -132,6 +151,12 @@ def test_order_keeps_its_amounts(order, order_details, delete_account):
     delete_account()
 
     assert (order.status, order.total_halalas) == (OrderStatus.COMPLETED, 13_225)
+
+
+def test_invoice_stays(order, order_details, delete_account):
+    delete_account()
+
+    assert db.session.get_one(Invoice, order.id).total_halalas == 13_225
 
 
 def test_photo_file_is_deleted(photo, order_details, delete_account):

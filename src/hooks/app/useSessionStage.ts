@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { getRefusal } from '@/features/errors/apiError';
 import { useGetProfileQuery } from '@/store/api/profileApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -12,6 +14,11 @@ export function useSessionStage(): SessionStage {
   const dispatch = useAppDispatch();
   const { restoration, token, ownerId } = useAppSelector((state) => state.session);
   const { currentData: profile, error, refetch } = useGetProfileQuery(undefined, { skip: !token });
+  // Remembered, so that a refetch that fails does not close profile setup and lose the typed name.
+  const [tokenWithoutProfile, setTokenWithoutProfile] = useState<string | null>(null);
+  if (getRefusal(error)?.code === 'profile_required' && token !== tokenWithoutProfile) {
+    setTokenWithoutProfile(token);
+  }
 
   if (restoration === 'pending') return { name: 'restoring' };
   if (restoration === 'failed') {
@@ -19,6 +26,6 @@ export function useSessionStage(): SessionStage {
   }
   if (!token) return { name: 'signedOut' };
   if (profile && profile.id === ownerId) return { name: 'ready' };
-  if (getRefusal(error)?.code === 'profile_required') return { name: 'profileSetup' };
+  if (token === tokenWithoutProfile) return { name: 'profileSetup' };
   return error ? { name: 'failed', error, retry: refetch } : { name: 'loadingProfile' };
 }

@@ -18,6 +18,8 @@ export const profileApi = generatedApi.enhanceEndpoints({
     saveProfile: { onQueryStarted: cacheSavedProfile },
     addPhone: { onQueryStarted: cacheSavedProfile },
     getDeletionBlockers: { providesTags: ['Order', 'Wallet'] },
+    refundWalletBalance: { invalidatesTags: ['Wallet'] },
+    deleteAccount: { invalidatesTags: (_, error) => (error ? ['Order', 'Wallet'] : []) },
   },
 });
 
@@ -26,5 +28,6 @@ export const {
   useDeleteAccountMutation,
   useGetDeletionBlockersQuery,
   useGetProfileQuery,
+  useRefundWalletBalanceMutation,
   useSaveProfileMutation,
 } = profileApi;

@@ -16,3 +16,9 @@ export async function fillField(label, text) {
   fireEvent.changeText(screen.getByLabelText(label), text);
   await settleRequests();
 }
+
+/** For a dialog's button that repeats the name of the control beneath it. */
+export async function pressLastControl(name) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await settleRequests();
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toast } from 'sonner-native';
+
+import { getErrorMessage } from '@/features/errors/apiError';
+import { useIsOnline } from '@/hooks/app/useIsOnline';
+import type { DeletionBlockers } from '@/store/api/generated';
+import { useDeleteAccountMutation, useGetDeletionBlockersQuery } from '@/store/api/profileApi';
+import { useAppDispatch } from '@/store/hooks';
+import { signedOut } from '@/store/slices/session';
+
+/** A provider can confirm a refund without any event reaching the app. */
+const POLLING_INTERVAL_MS = 5_000;
+
+function hasBlocker(blockers: DeletionBlockers): boolean {
+  const { activeOrder, hasPendingPayment, balanceHalalas } = blockers;
+  return activeOrder !== null || hasPendingPayment || balanceHalalas > 0;
+}
+
+export function useAccountDeletion() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isOnline = useIsOnline();
+  const query = useGetDeletionBlockersQuery(undefined, {
+    pollingInterval: POLLING_INTERVAL_MS,
+    skipPollingIfUnfocused: true,
+  });
+  const [deleteAccount, { isLoading: isDeleting, error }] = useDeleteAccountMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const isBlocked = query.data !== undefined && hasBlocker(query.data);
+
+  async function confirm() {
+    const result = await deleteAccount();
+    setIsConfirming(false);
+    if (result.error) return;
+    toast.success(t('account.deletion.deleted'));
+    dispatch(signedOut());
+  }
+
+  function getDisabledReason(): string | undefined {
+    if (!isOnline) return t('common.offlineReason');
+    return isBlocked ? t('account.deletion.blockedReason') : undefined;
+  }
+
+  return {
+    blockers: isBlocked ? query.data : undefined,
+    // If the check fails, deleting stays possible: the server applies the same rules.
+    isChecking: query.isLoading,
+    disabledReason: getDisabledReason(),
+    isConfirming,
+    setIsConfirming,
+    confirm,
+    isDeleting,
+    errorMessage: error && !isBlocked ? getErrorMessage(error, t) : undefined,
+  };
+}
