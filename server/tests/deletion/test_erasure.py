@@ -21,7 +21,7 @@ from humula.photos.service import attach_photos
 from humula.photos.storage import build_photo_path
 from tests.support.chat import send_as_customer, send_as_driver
 from tests.support.drivers import send_position
-from tests.support.factories import AQIQ, OLAYA, create_customer, create_driver, create_order
+from tests.support.factories import create_customer, create_driver, create_order
 from tests.support.payments import build_card_source, post_top_up
 from tests.support.photos import create_photo
 
@@ -50,6 +50,7 @@ def order(customer):
         status=OrderStatus.IN_TRANSIT,
         driver=create_driver(),
         assigned_at=get_current_time(),
+        pickup_label="7 Palm Court",
         item_description="Grandmother's piano",
         item_counts={"wardrobe": 2},
     )
@@ -94,7 +95,7 @@ def live_order_details(client, order, photo):
     send_position(order.driver, orderId=str(order.id), lat=24.72345, lng=46.68765)
     share_url = client.put(f"/orders/{order.id}/share-link").json["url"]
     return [
-        *map(str, [*OLAYA.values(), *AQIQ.values(), photo.id]),
+        *map(str, [*dict(order.pickup).values(), *dict(order.dropoff).values(), photo.id]),
         *(message.body for message in messages),
         *("24.72345", "46.68765", "wardrobe"),
         share_url.rpartition("/")[2],
