@@ -3,7 +3,7 @@ import { toast } from 'sonner-native';
 
 import { getErrorMessage } from '@/features/errors/apiError';
 import { formatAmount } from '@/features/format/amount';
-import { useRefundWalletBalanceMutation } from '@/store/api/profileApi';
+import { useRefundWalletBalanceMutation } from '@/store/api/walletApi';
 
 export function useBalanceRefund(balanceHalalas: number) {
   const { t } = useTranslation();
@@ -13,7 +13,8 @@ export function useBalanceRefund(balanceHalalas: number) {
     const { data, error } = await refundBalance();
     if (!data) return void toast.error(getErrorMessage(error, t));
     const halalas = data.refundedHalalas + data.pendingHalalas;
-    if (halalas > 0) toast.success(t('account.deletion.refunded', { amount: formatAmount(halalas) }));
+    if (halalas > 0)
+      toast.success(t('account.deletion.refunded', { amount: formatAmount(halalas) }));
   }
 
   return {

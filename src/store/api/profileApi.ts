@@ -18,7 +18,6 @@ export const profileApi = generatedApi.enhanceEndpoints({
     saveProfile: { onQueryStarted: cacheSavedProfile },
     addPhone: { onQueryStarted: cacheSavedProfile },
     getDeletionBlockers: { providesTags: ['Order', 'Wallet'] },
-    refundWalletBalance: { invalidatesTags: ['Wallet'] },
     deleteAccount: { invalidatesTags: (_, error) => (error ? ['Order', 'Wallet'] : []) },
   },
 });
@@ -28,6 +27,5 @@ export const {
   useDeleteAccountMutation,
   useGetDeletionBlockersQuery,
   useGetProfileQuery,
-  useRefundWalletBalanceMutation,
   useSaveProfileMutation,
 } = profileApi;
