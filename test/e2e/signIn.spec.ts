@@ -9,6 +9,39 @@ import {
   verifyPhone,
 } from './support/signIn';
 
+describeInBothLanguages((language) => {
+  test('acceptance 1: a new user signs in by phone and reaches an empty Home', async ({
+    app,
+    page,
+    server,
+    t,
+  }) => {
+    await app.open('/');
+
+    await signInByPhone(page, t, server, generatePhoneNumber());
+    await expect(page.getByRole('heading', { name: t('auth.setup.title') })).toBeVisible();
+    await completeProfile(page, t, CUSTOMER_NAMES[language]);
+
+    await expect(page.getByTestId('map')).toBeVisible();
+    await expect(page.getByText(t('home.welcome.title'))).toBeVisible();
+    await expect(page.getByText(t('home.statuses.searching'))).toHaveCount(0);
+  });
+});
+
+test('acceptance 2: a new user has no orders and an empty wallet', async ({
+  app,
+  page,
+  customer,
+}) => {
+  await app.open('/', customer);
+
+  await page.getByRole('tab', { name: 'Orders' }).click();
+  await expect(page.getByText('No orders yet')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Wallet' }).click();
+  await expect(page.getByText(/^.0\.00.SAR/)).toBeVisible();
+});
+
 test('Apple sign-in leads through profile setup into the app', async ({ app, page, t }) => {
   await app.open('/');
 

@@ -21,10 +21,10 @@ describeInBothLanguages((language) => {
     await capture('sign-in-error');
 
     await page.getByRole('button', { name: t('auth.continueWithPhone') }).click();
-    await expect(page.getByLabel(t('auth.phone.label'))).toBeVisible();
+    await expect(page.getByRole('textbox', { name: t('auth.phone.label') })).toBeVisible();
     await capture('phone');
 
-    await page.getByLabel(t('auth.phone.label')).fill('011 234');
+    await page.getByRole('textbox', { name: t('auth.phone.label') }).fill('011 234');
     await page.getByRole('button', { name: t('auth.phone.submit') }).click();
     await capture('phone-invalid');
 
@@ -75,7 +75,7 @@ describeInBothLanguages((language) => {
     await capture('account-without-phone');
 
     await page.getByText(t('account.addPhone.title')).click();
-    await expect(page.getByLabel(t('auth.phone.label'))).toBeVisible();
+    await expect(page.getByRole('textbox', { name: t('auth.phone.label') })).toBeVisible();
     await capture('add-phone');
   });
 

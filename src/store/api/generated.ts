@@ -601,11 +601,27 @@ export type ProfileRequest = {
   language: Language;
   pushEnabled?: boolean | null;
 };
+export type OrderStatus =
+  | 'pending_payment'
+  | 'abandoned'
+  | 'searching'
+  | 'assigned'
+  | 'arrived_pickup'
+  | 'loading'
+  | 'in_transit'
+  | 'delivered'
+  | 'completed'
+  | 'cancelled'
+  | 'expired';
+export type BlockingOrder = {
+  id: string;
+  status: OrderStatus;
+};
 export type DeletionBlockers = {
-  activeOrderId: string | null;
+  activeOrder: BlockingOrder | null;
   balanceHalalas: number;
-  hasPendingRefund: boolean;
-  hasPendingTopUp: boolean;
+  /** A top-up or a refund is unconfirmed. */
+  hasPendingPayment: boolean;
 };
 export type NotificationPermissionReport = {
   granted: boolean;
@@ -623,18 +639,6 @@ export type OrderRating = {
   review: string | null;
   stars: number;
 };
-export type OrderStatus =
-  | 'pending_payment'
-  | 'abandoned'
-  | 'searching'
-  | 'assigned'
-  | 'arrived_pickup'
-  | 'loading'
-  | 'in_transit'
-  | 'delivered'
-  | 'completed'
-  | 'cancelled'
-  | 'expired';
 export type VehicleCode = 'pickup' | 'van' | 'box';
 export type OrderSummary = {
   cancelFeeHalalas: number;

@@ -9,11 +9,11 @@ import { advanceTime, getCurrentScreenName, renderApp, renderScreen } from '../s
 
 const SIGN_OUT = 'POST /auth/sign-out';
 
-function renderAccount({ routes = {}, permission = 'granted', ...options } = {}) {
+function renderAccount({ routes = {}, isPermitted = true, ...options } = {}) {
   const notifications = {
     ...createFakeServices({}).notifications,
-    getPermission: async () => permission,
-    requestPermission: jest.fn(async () => 'granted'),
+    isPermitted: async () => isPermitted,
+    requestPermission: jest.fn(async () => isPermitted),
   };
   return renderScreen(
     'Tabs',
@@ -72,7 +72,7 @@ test('the notification switch returns to on when turning it off fails', async ()
 });
 
 test('turning notifications on asks for the permission', async () => {
-  const { services } = await renderAccount({ permission: 'undetermined' });
+  const { services } = await renderAccount({ isPermitted: false });
 
   await pressControl(/Notifications/, 'switch');
 
@@ -81,7 +81,8 @@ test('turning notifications on asks for the permission', async () => {
 
 test('a denied permission leads to the system settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
-  await renderAccount({ permission: 'denied' });
+  await renderAccount({ isPermitted: false });
+  await pressControl(/Notifications/, 'switch');
 
   await pressControl('Open settings');
 

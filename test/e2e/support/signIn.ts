@@ -5,7 +5,7 @@ import type { Translator } from './translations';
 
 /** Sends a code from the open phone form, and waits for the code screen. */
 export async function requestCode(page: Page, t: Translator, phone: string): Promise<void> {
-  await page.getByLabel(t('auth.phone.label')).fill(phone);
+  await page.getByRole('textbox', { name: t('auth.phone.label') }).fill(phone);
   await page.getByRole('button', { name: t('auth.phone.submit') }).click();
   await expect(page.getByRole('textbox', { name: t('auth.code.label') })).toBeFocused();
 }
