@@ -51,7 +51,7 @@ export const browserVerification: VerificationBrowser = {
       title: '3-D Secure',
     });
     // Also keeps the return page from opening the app's URL scheme.
-    frame.sandbox.add('allow-forms');
+    frame.sandbox.add('allow-forms', 'allow-same-origin');
     frame.style.cssText = 'width:100%;height:420px;border:0';
     const dialog = showDialog('3-D Secure', frame, ['Close']);
     // The bank's page loads first, and the server's return page second.

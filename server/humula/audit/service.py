@@ -2,7 +2,7 @@ from datetime import datetime
 
 from sqlalchemy import text
 
-from humula.audit import ledger_checks, order_checks
+from humula.audit import invoice_checks, ledger_checks, order_checks
 from humula.audit.provider_checks import check_provider
 from humula.core.database import db
 
@@ -14,6 +14,9 @@ DATABASE_CHECKS = (
     order_checks.check_order_amounts,
     order_checks.check_forgotten_holds,
     order_checks.check_payment_statuses,
+    invoice_checks.check_invoice_presence,
+    invoice_checks.check_invoice_amounts,
+    invoice_checks.check_invoice_numbers,
 )
 
 

@@ -26,6 +26,15 @@ class CardUnavailableError(ApiError):
     )
 
 
+class TooManyFailedPaymentsError(ApiError):
+    status_code = 429
+    code = "too_many_failed_payments"
+    message = LocalizedText(
+        ar="محاولات دفع كثيرة لم تنجح. حاول بعد ساعة.",
+        en="Too many payments have failed. Try again in an hour.",
+    )
+
+
 class PaymentUnconfirmedError(ApiError):
     status_code = 503
     code = "payment_unconfirmed"

@@ -27,6 +27,7 @@ from humula.payments.gateway import (
     GatewayUnavailableError,
     get_gateway,
 )
+from humula.payments.limits import limit_failed_payments
 from humula.payments.models import (
     UNDECIDED_STATUSES,
     Payment,
@@ -79,6 +80,7 @@ def create_payment(
     order_id: UUID | None = None,
 ) -> Payment:
     """Add a pending payment, which replaces the order's undecided attempts. No commit."""
+    limit_failed_payments(customer_id)
     saved_card_id = _get_saved_card_id(source)
     if saved_card_id is not None and find_card(customer_id, saved_card_id) is None:
         raise CardUnavailableError

@@ -5,6 +5,7 @@ from sqlalchemy import update
 
 from humula.audit.service import find_differences
 from humula.core.database import db
+from humula.invoices.models import InvoiceCounter
 from humula.orders.delivery import write_off_order
 from humula.orders.models import Order
 from humula.payments.models import Payment
@@ -37,6 +38,13 @@ def order_id(request, client, provider, top_up):
     if request.param == "wallet":
         return post_order(client).json["id"]
     return book_by_card(client, provider)
+
+
+@pytest.fixture
+def completed_order_id(client, top_up):
+    order_id = post_order(client).json["id"]
+    deliver_searching_order(order_id)
+    return order_id
 
 
 def corrupt_rows(model, **values):
@@ -127,6 +135,29 @@ def test_ended_order_that_keeps_its_hold_is_reported(order_id):
 
     [difference] = find_differences()
     assert order_id in difference
+
+
+def test_completed_order_without_an_invoice_is_reported(client, top_up):
+    order_id = post_order(client).json["id"]
+    corrupt_rows(Order, status="completed", payment_status="captured")
+
+    assert find_differences() == [f"Order {order_id} is completed and has no invoice"]
+
+
+def test_invoice_with_other_amounts_is_reported(completed_order_id):
+    corrupt_rows(Order, base_fare_halalas=5_001, quoted_halalas=11_501, vat_halalas=1_724)
+
+    assert find_differences() == [
+        f"Invoice 1 and order {completed_order_id} have different amounts"
+    ]
+
+
+def test_gap_in_invoice_numbers_is_reported(completed_order_id):
+    corrupt_rows(InvoiceCounter, last_number=2)
+
+    assert find_differences() == [
+        "Invoice numbers have a gap: count 1, highest number 1, counter 2"
+    ]
 
 
 def test_overdue_settlement_is_reported(client, provider, clock):

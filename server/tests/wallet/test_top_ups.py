@@ -198,6 +198,20 @@ def test_settlement_fails_a_top_up_that_the_provider_never_received(client, prov
     assert read_wallet(client) == (0, ["failed"])
 
 
+@pytest.mark.parametrize(("minutes_later", "expected_status_code"), [(59, 429), (60, 200)])
+def test_repeated_declines_block_cards_for_an_hour(
+    client, provider, clock, monkeypatch, minutes_later, expected_status_code
+):
+    monkeypatch.setattr("humula.payments.limits.MAX_FAILED_PAYMENT_COUNT", 2)
+    for _ in range(2):
+        post_top_up(client, 1_000, build_card_source(provider, cards.DECLINED))
+    clock.advance(minutes=minutes_later)
+
+    response = post_top_up(client, 1_000, build_card_source(provider))
+
+    assert response.status_code == expected_status_code
+
+
 def test_transactions_are_paged_newest_first(client, customer, provider, clock):
     for amount_halalas in (1_000, 2_000, 3_000):
         fund_wallet(provider, customer, amount_halalas)
