@@ -38,14 +38,15 @@ export const baseQuery: BaseQuery = async (args, api, options) => {
   if (api.signal.aborted || getState().session.token !== session.token) {
     return { error: { kind: 'unexpected' } };
   }
-  const error = result.error && convertError(result.error);
+  const error = result.error && convertError(result.error, result.meta?.request);
   if (error?.kind !== 'timeout') api.dispatch(connectivityChanged(error?.kind !== 'unreachable'));
   if (session.token && result.error?.status === 401) api.dispatch(tokenRefused());
   return error ? { error } : { data: result.data };
 };
 
-function convertError({ status, data }: FetchBaseQueryError): ApiError {
-  if (status === 'TIMEOUT_ERROR') return { kind: 'timeout' };
+function convertError({ status, data }: FetchBaseQueryError, request?: Request): ApiError {
+  // React Native's AbortSignal has no reason, so RTK Query reports a timeout as FETCH_ERROR.
+  if (request?.signal.aborted) return { kind: 'timeout' };
   if (status === 'FETCH_ERROR') return { kind: 'unreachable' };
   if (typeof status === 'number' && isErrorResponse(data)) {
     return { ...data, kind: 'refusal', status };

@@ -40,7 +40,8 @@ export function startFakeServer(routes = {}) {
     const reply = await Promise.race([
       typeof handler === 'function' ? handler(record) : handler,
       new Promise((_, reject) => {
-        request.signal.addEventListener('abort', () => reject(request.signal.reason));
+        // As on a phone, the error does not say why the request was aborted.
+        request.signal.addEventListener('abort', () => reject(new Error('Request canceled')));
       }),
     ]);
     return reply instanceof Response ? reply.clone() : new Response(JSON.stringify(reply));
