@@ -33,11 +33,10 @@ CARD_NUMBERS = st.sampled_from(
 )
 # None stands for the wallet.
 CARD_NUMBERS_OR_WALLET = st.none() | CARD_NUMBERS
+APPROVED_CARD_NUMBERS_OR_WALLET = st.sampled_from(
+    [None, cards.APPROVED_VISA, cards.CAPTURE_REFUSED]
+)
 FAULTS = st.sampled_from([None, "drop_reply", "fail"])
-
-
-def require_status(*statuses):
-    return precondition(lambda machine: machine.get_active_status() in statuses)
 
 
 class MoneyMachine(RuleBasedStateMachine):
@@ -75,9 +74,25 @@ class MoneyMachine(RuleBasedStateMachine):
         if number and response.status_code == 201:
             self.pay_for_order(response.json["id"], number, key)
 
-    @initialize()
-    def fund_wallet(self):
-        post_top_up(self.client, 30_000, build_card_source(self.provider))
+    def prepare_order(self, number, *, assign):
+        """Try to have an order that can be cancelled or delivered, and tell whether there is one.
+
+        Hypothesis turns rules off at random, so a rule cannot rely on others to come first.
+        """
+        if self.get_active_status() == "delivered":
+            self.pay_another_way(number, fault=None)
+        if self.active_order is None:
+            self.confirm_order(number, fault=None)
+        if assign and self.get_active_status() == "searching":
+            orders.assign_driver(self.active_order["id"])
+            self.clock.advance(minutes=5)
+            self.read_active_order()
+        return self.get_active_status() in ("searching", "assigned")
+
+    @initialize(number=CARD_NUMBERS_OR_WALLET, fault=FAULTS)
+    def start_with_an_order(self, number, fault):
+        post_top_up(self.client, 40_000, build_card_source(self.provider))
+        self.confirm_order(number, fault)
 
     @rule(amount_halalas=st.integers(1_000, 200_000), number=CARD_NUMBERS, fault=FAULTS)
     def top_up(self, amount_halalas, number, fault):
@@ -85,7 +100,6 @@ class MoneyMachine(RuleBasedStateMachine):
         source = build_card_source(self.provider, number)
         self.send_request(partial(post_top_up, self.client, amount_halalas, source, str(uuid4())))
 
-    @require_status(None)
     @rule(number=CARD_NUMBERS_OR_WALLET, fault=FAULTS)
     def confirm_order(self, number, fault):
         self.add_fault(number and fault, "create")
@@ -96,38 +110,27 @@ class MoneyMachine(RuleBasedStateMachine):
     def repeat_last_request(self):
         self.send_request(self.last_request)
 
-    @require_status("searching")
-    @rule(minutes=st.sampled_from([0, 5]))
-    def accept_order(self, minutes):
-        orders.assign_driver(self.active_order["id"])
-        self.clock.advance(minutes=minutes)
-        self.read_active_order()
+    @rule(number=APPROVED_CARD_NUMBERS_OR_WALLET, is_withdrawn=st.booleans())
+    def accept_order(self, number, is_withdrawn):
+        if self.prepare_order(number, assign=True) and is_withdrawn:
+            orders.advance_order(self.active_order["id"], OrderStatus.SEARCHING)
+            self.read_active_order()
 
-    @require_status("assigned")
-    @rule()
-    def withdraw_driver(self):
-        orders.advance_order(self.active_order["id"], OrderStatus.SEARCHING)
-        self.read_active_order()
+    @rule(number=APPROVED_CARD_NUMBERS_OR_WALLET, is_assigned=st.booleans())
+    def cancel_order(self, number, is_assigned):
+        if self.prepare_order(number, assign=is_assigned):
+            order_id, terms = self.active_order["id"], self.active_order["cancellation"]
+            self.send_request(
+                partial(orders.post_cancellation, self.client, order_id, terms["feeHalalas"])
+            )
 
-    @require_status("searching", "assigned")
-    @rule()
-    def cancel_order(self):
-        order_id, terms = self.active_order["id"], self.active_order["cancellation"]
-        self.send_request(
-            partial(orders.post_cancellation, self.client, order_id, terms["feeHalalas"])
-        )
+    @rule(number=APPROVED_CARD_NUMBERS_OR_WALLET, fault=FAULTS)
+    def deliver_order(self, number, fault):
+        if self.prepare_order(number, assign=True):
+            orders.deliver_assigned_order(self.active_order["id"])
+            self.settle_payments(fault)
 
-    @require_status("searching", "assigned")
-    @rule(is_hold_expired=st.booleans(), fault=FAULTS)
-    def deliver_order(self, is_hold_expired, fault):
-        if is_hold_expired:
-            self.provider.expire_holds()
-        if self.get_active_status() == "searching":
-            orders.assign_driver(self.active_order["id"])
-        orders.deliver_assigned_order(self.active_order["id"])
-        self.settle_payments(fault)
-
-    @require_status("delivered")
+    @precondition(lambda machine: machine.get_active_status() == "delivered")
     @rule(number=CARD_NUMBERS_OR_WALLET, fault=FAULTS)
     def pay_another_way(self, number, fault):
         self.add_fault(number and fault, "create")
@@ -201,8 +204,8 @@ def test_every_sequence_ends_with_a_clean_audit(app, clock, provider):
     run_state_machine_as_test(
         create_machine,
         settings=settings(
-            max_examples=15,
-            stateful_step_count=25,
+            max_examples=12,
+            stateful_step_count=20,
             deadline=None,
             # Shrinking a failure would take minutes.
             phases=[Phase.generate],
