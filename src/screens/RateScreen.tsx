@@ -16,6 +16,7 @@ import {
   TextField,
 } from '@/components/ui';
 import { getErrorMessage } from '@/features/errors/apiError';
+import { extractFirstName } from '@/features/home/greeting';
 import { useRate } from '@/hooks/history/useRate';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -57,7 +58,7 @@ export function RateScreen({ route }: ScreenProps<'Rate'>) {
               <Avatar name={order.driver.fullName} photoUrl={order.driver.photoUrl} size={60} />
             </View>
             <Text variant="subtitle" centered>
-              {t('rating.question', { name: order.driver.fullName.split(' ')[0] })}
+              {t('rating.question', { name: extractFirstName(order.driver.fullName) })}
             </Text>
             <StarPicker stars={form.stars} onChange={form.setStars} />
             <Text variant="label" color="textSecondary" centered aria-live="polite">

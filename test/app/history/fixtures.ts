@@ -1,0 +1,47 @@
+export function buildOrder(overrides = {}) {
+  return {
+    id: 'order-1',
+    status: 'completed',
+    version: 7,
+    vehicleCode: 'van',
+    pickup: { lat: 24.6951, lng: 46.6802, label: 'Al Olaya, Riyadh', note: null },
+    dropoff: { lat: 24.7655, lng: 46.6171, label: 'Al Aqiq, Riyadh', note: null },
+    itemDescription: null,
+    itemCounts: {},
+    items: [],
+    photoIds: [],
+    loaderCount: 0,
+    route: { distanceMeters: 12_300, durationSeconds: 1_260, polyline: '', estimated: false },
+    price: {
+      billedKm: 13,
+      baseFareHalalas: 5_000,
+      distanceFareHalalas: 6_500,
+      minimumFareSupplementHalalas: 0,
+      loaderFeeHalalas: 0,
+      quotedHalalas: 11_500,
+      vatHalalas: 1_725,
+      totalHalalas: 13_225,
+    },
+    totalHalalas: 13_225,
+    cancelFeeHalalas: 0,
+    refundedHalalas: 0,
+    paymentMethod: 'wallet',
+    paymentStatus: 'captured',
+    driver: {
+      id: 'driver-1',
+      fullName: 'Khalid Al-Harbi',
+      photoUrl: null,
+      verified: true,
+      plate: '4821 DSR',
+      vehicleModel: 'Toyota Hiace',
+      ratingAvg: 4.9,
+    },
+    timeline: [{ status: 'searching', createdAt: '2027-01-03T07:41:00Z' }],
+    rating: null,
+    ratingPrompted: true,
+    createdAt: '2027-01-03T07:41:00Z',
+    ...overrides,
+  };
+}
+
+export const buildPage = (items, nextCursor = null) => ({ items, nextCursor });
