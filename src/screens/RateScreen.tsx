@@ -16,7 +16,7 @@ import {
   TextField,
 } from '@/components/ui';
 import { getErrorMessage } from '@/features/errors/apiError';
-import { extractFirstName } from '@/features/home/greeting';
+import { extractFirstName } from '@/features/text/names';
 import { useRate } from '@/hooks/history/useRate';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -7,7 +7,7 @@ import { VehicleArtwork } from '@/components/vehicles/VehicleArtwork';
 import { spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';
 import { formatDuration } from '@/features/format/travel';
-import { extractFirstName } from '@/features/home/greeting';
+import { extractFirstName } from '@/features/text/names';
 import { useArrivalEstimate } from '@/hooks/tracking/useArrivalEstimate';
 import type { OrderDetail, OrderStatus, VehicleCode } from '@/store/api/generated';
 

@@ -4,6 +4,7 @@ import { useMemo, useState } from 'react';
 import { groupOrders } from '@/features/history/orderList';
 import { getOrderScreen } from '@/features/orders/status';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { useLoadNextPage } from '@/hooks/app/useLoadNextPage';
 import { useBookAgain } from '@/hooks/booking/useBookAgain';
 import type { OrderSummary } from '@/store/api/generated';
 import { useListOrderPagesInfiniteQuery } from '@/store/api/historyApi';
@@ -12,7 +13,7 @@ export function useOrders() {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const query = useListOrderPagesInfiniteQuery();
-  const { data, error, isFetching, hasNextPage, isFetchingNextPage } = query;
+  const { data, error, isFetching, isFetchingNextPage } = query;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const items = useMemo(
     () => data && groupOrders(data.pages.flatMap((page) => page.items)),
@@ -25,10 +26,6 @@ export function useOrders() {
     setIsRefreshing(false);
   }
 
-  function loadNextPage() {
-    if (hasNextPage && !isFetching) void query.fetchNextPage();
-  }
-
   return {
     items,
     // Offline, the banner already explains why the list may be old.
@@ -36,7 +33,7 @@ export function useOrders() {
     isRefreshing,
     isFetchingNextPage,
     refreshOrders,
-    loadNextPage,
+    loadNextPage: useLoadNextPage(query),
     bookAgain: useBookAgain(),
     openOrder: ({ id, status }: OrderSummary) =>
       navigation.navigate(getOrderScreen(status), { orderId: id }),

@@ -2,7 +2,8 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { extractFirstName, getDayPeriod } from '@/features/home/greeting';
+import { getDayPeriod } from '@/features/home/greeting';
+import { extractFirstName } from '@/features/text/names';
 import { getOrderScreen } from '@/features/orders/status';
 import { extractPlace } from '@/features/places/stops';
 import { useKnownPlaces } from '@/hooks/places/useKnownPlaces';

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { useLoadNextPage } from '@/hooks/app/useLoadNextPage';
 import { useGetWalletQuery, useListWalletEntriesInfiniteQuery } from '@/store/api/walletApi';
 
 export function useWallet() {
@@ -13,10 +14,6 @@ export function useWallet() {
     setIsRefreshing(false);
   }
 
-  function loadNextPage() {
-    if (history.hasNextPage && !history.isFetching) void history.fetchNextPage();
-  }
-
   return {
     wallet: summary.data,
     entries: history.data?.pages.flatMap((page) => page.items),
@@ -25,6 +22,6 @@ export function useWallet() {
     isLoadingNextPage: history.isFetchingNextPage,
     hasNextPageFailed: history.isFetchNextPageError,
     refresh,
-    loadNextPage,
+    loadNextPage: useLoadNextPage(history),
   };
 }

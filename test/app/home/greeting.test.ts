@@ -1,4 +1,5 @@
-import { extractFirstName, getDayPeriod } from '@/features/home/greeting';
+import { getDayPeriod } from '@/features/home/greeting';
+import { extractFirstName } from '@/features/text/names';
 
 test.each([
   ['Noura Al-Qahtani', 'Noura'],
