@@ -15,7 +15,7 @@ class ChatWithoutDriverError(ApiError):
     status_code = 409
     code = "chat_without_driver"
     message = LocalizedText(
-        ar="لا يوجد سائق لهذا الطلب الآن.", en="This order has no driver right now."
+        ar="لم يكن للطلب سائق وقت الإرسال.", en="The order had no driver at the time."
     )
 
 

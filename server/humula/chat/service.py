@@ -19,6 +19,7 @@ from humula.core.database import db
 from humula.core.errors import RateLimitedError
 from humula.core.pagination import PageQuery, fetch_page
 from humula.core.realtime import ServerEvent, emit_to_customer, emit_to_driver
+from humula.customers.models import Customer
 from humula.orders.locking import lock_order
 from humula.orders.models import Order
 
@@ -102,7 +103,8 @@ def _find_repeated_message(
 
 
 def _add_message(sender: Participant, order: Order, request: SendMessageRequest) -> ChatMessage:
-    if _get_chat_state(order) is ChatState.CLOSED:
+    is_account_deleted = db.session.get_one(Customer, order.customer_id).auth_user_id is None
+    if is_account_deleted or _get_chat_state(order) is ChatState.CLOSED:
         raise ChatClosedError
     if order.driver_id is None:
         raise ChatWithoutDriverError

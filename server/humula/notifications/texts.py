@@ -9,7 +9,7 @@ ALERT_TEXTS = {
         en="Humula: a driver accepted your order and is on the way. Follow them in the app.",
     ),
     OrderStatus.ARRIVED_PICKUP: LocalizedText(
-        ar="حمولة: وصل السائق إلى موقع التحميل وهو بانتظارك.",
+        ar="حمولة: وصل السائق إلى موقع الاستلام وهو بانتظارك.",
         en="Humula: your driver has arrived at the pickup and is waiting for you.",
     ),
     OrderStatus.EXPIRED: LocalizedText(

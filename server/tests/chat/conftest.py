@@ -1,17 +1,11 @@
 import pytest
 
-from humula.orders.status import OrderStatus
-from tests.support.factories import create_driver, create_driver_token, create_order, create_token
+from tests.support.factories import create_driver_token, create_token
 
 
 @pytest.fixture
-def driver():
-    return create_driver()
-
-
-@pytest.fixture
-def order(customer, driver):
-    return create_order(customer, status=OrderStatus.ASSIGNED, driver_id=driver.id)
+def order(assigned_order):
+    return assigned_order
 
 
 @pytest.fixture

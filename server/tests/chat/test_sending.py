@@ -107,6 +107,15 @@ def test_repeat_after_closing_returns_the_stored_message(order, clock, customer_
     assert customer_socket.send_event("chat:send", payload) == first_acknowledgement
 
 
+def test_chat_closes_when_the_account_is_deleted(customer, order, driver_socket):
+    customer.auth_user_id = None
+    db.session.commit()
+
+    acknowledgement = driver_socket.send_event("chat:send", build_payload(order))
+
+    assert acknowledgement["error"]["code"] == "chat_closed"
+
+
 def test_messages_past_the_rate_limit_are_refused(order, customer_socket):
     for _ in range(MAX_MESSAGES_PER_WINDOW):
         send_as_customer(order)

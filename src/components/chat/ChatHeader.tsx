@@ -4,6 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Avatar, BackButton, Text } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
+import { formatDuration } from '@/features/format/travel';
+import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { useArrivalEstimate } from '@/hooks/tracking/useArrivalEstimate';
 import type { OrderDetail } from '@/store/api/generated';
 
 const MAX_HEADER_FONT_SCALE = 1.4;
@@ -12,6 +15,13 @@ export function ChatHeader({ order }: { order: OrderDetail | undefined }) {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const driver = order?.driver;
+  // Offline, the estimate would stand still.
+  const estimate = useArrivalEstimate(useIsOnline() ? order : null);
+  const arrival =
+    estimate &&
+    t(estimate.estimated ? 'tracking.arrivesAbout' : 'tracking.arrives', {
+      duration: formatDuration(estimate.durationSeconds, t),
+    });
   const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
   return (
     <View style={[styles.header, { paddingTop: top + spacing.sm }]}>
@@ -23,7 +33,7 @@ export function ChatHeader({ order }: { order: OrderDetail | undefined }) {
         </Text>
         {driver && (
           <Text variant="caption" color="textSecondary" {...lineProps}>
-            {driver.vehicleModel}
+            {arrival ?? driver.vehicleModel}
           </Text>
         )}
       </View>

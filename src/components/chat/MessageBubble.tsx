@@ -7,6 +7,7 @@ import { colors, radii, spacing } from '@/constants/theme';
 import type { MessageRow } from '@/features/chat/rows';
 import { formatTime } from '@/features/format/dates';
 import { detectDirection } from '@/features/text/direction';
+import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useServices } from '@/services/context';
 
@@ -47,9 +48,12 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
   const { status, body } = row;
   const { t } = useTranslation();
   const bodyStyle = useOwnDirection(body);
+  const isOnline = useIsOnline();
   const isOwn = status !== 'incoming';
   const time = formatTime(row.time);
   const statusLabel = isOwn ? t(`chat.statuses.${status}`) : undefined;
+  // Online, a message is queued only for a moment, and the bubble must not change its width.
+  const isStatusSpelledOut = status === 'failed' || (status === 'queued' && !isOnline);
   const summary = [`${t(isOwn ? 'chat.you' : 'chat.driver')}: ${body}`, time, statusLabel];
 
   return (
@@ -65,7 +69,7 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
         </Text>
         <View style={styles.details}>
           <Text variant="caption" color={TEXT_COLORS[status].details}>
-            {status === 'queued' || status === 'failed' ? statusLabel : time}
+            {isStatusSpelledOut ? statusLabel : time}
           </Text>
           {isOwn && (
             <Icon name={STATUS_ICONS[status]} size={16} color={TEXT_COLORS[status].details} />

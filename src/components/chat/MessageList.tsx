@@ -52,6 +52,8 @@ export function MessageList(props: MessageListProps) {
       data={newestFirst}
       renderItem={renderRow}
       initialNumToRender={20}
+      // On Android, text in a clipped list cannot be selected.
+      removeClippedSubviews={false}
       onEndReached={onOldestReached}
       maintainVisibleContentPosition={SCROLL_ANCHOR}
       keyboardDismissMode="on-drag"

@@ -38,7 +38,7 @@ async function sendMessage(text) {
 
 async function openChatWithRefusedMessage() {
   const app = await openChat();
-  const error = { code: 'chat_without_driver', message: 'This order has no driver right now.' };
+  const error = { code: 'chat_without_driver', message: 'The order had no driver at the time.' };
   app.socket.request.mockResolvedValueOnce({ error }).mockImplementation(storeMessage);
   await sendMessage('Third floor');
   return app;
@@ -81,7 +81,7 @@ describe('sending', () => {
   test('a refused message shows the reason', async () => {
     await openChatWithRefusedMessage();
 
-    expect(screen.getByText('This order has no driver right now.')).toBeOnTheScreen();
+    expect(screen.getByText('The order had no driver at the time.')).toBeOnTheScreen();
   });
 
   test('a refused message can be sent again', async () => {
