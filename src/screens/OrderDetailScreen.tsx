@@ -17,6 +17,7 @@ import {
   Section,
   Skeleton,
 } from '@/components/ui';
+import { useUnreadCount } from '@/hooks/chat/useUnreadCount';
 import { useOrderDetail } from '@/hooks/history/useOrderDetail';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -25,6 +26,7 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
   const { order, error, refetch, openScreen, mainAction, isUnpaid } = useOrderDetail(
     route.params.orderId,
   );
+  const unreadCount = useUnreadCount(order?.driver ? order.id : undefined);
 
   if (!order) {
     return (
@@ -67,6 +69,7 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
             <ListRow
               icon="chatbubble-outline"
               title={t('history.chat')}
+              subtitle={unreadCount > 0 ? t('chat.unread', { count: unreadCount }) : null}
               onPress={() => openScreen('Chat')}
             />
             <Divider />

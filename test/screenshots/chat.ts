@@ -98,9 +98,9 @@ describeInBothLanguages((language) => {
     await capture('closed');
   });
 
-  test('toast', async ({ app, page, customer, drivers, t, capture }) => {
+  test('toast and unread badge', async ({ app, page, customer, drivers, t, capture }) => {
     const order = await customer.createOrder({ status: 'assigned' });
-    await Promise.all([waitForSocket(page), app.open(`/orders/${order.id}/tracking`, customer)]);
+    await Promise.all([waitForSocket(page), app.open('/', customer)]);
     await drivers.sendMessage(order.id, text.otherLanguage);
     await expect(page.getByText(t('notifications.messageTitle'))).toBeVisible();
     await capture('toast');

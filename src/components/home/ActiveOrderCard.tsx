@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { UnreadBadge } from '@/components/chat/UnreadBadge';
 import { OrderProgress } from '@/components/orders/OrderProgress';
 import { Button, Card, Icon, Text } from '@/components/ui';
 import { VehicleArtwork } from '@/components/vehicles/VehicleArtwork';
@@ -59,6 +60,7 @@ export function ActiveOrderCard({ order, onOpen, onPay }: ActiveOrderCardProps) 
         <Icon name="chevron-forward" size={20} color="textSecondary" />
       </View>
       <OrderProgress status={order.status} />
+      {order.driver && <UnreadBadge orderId={order.id} />}
     </Card>
   );
 }

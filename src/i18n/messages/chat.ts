@@ -15,6 +15,8 @@ export const chat = defineMessages(
     driverChanged: 'Your driver changed. The new driver cannot see the messages above.',
     loadFailed: 'Some messages did not load.',
     deleteMessage: 'Delete',
+    unread_one: '1 new message',
+    unread_other: '{{count}} new messages',
     states: {
       closed: 'This chat closed 24 hours after the order ended.',
       without_driver: 'You can write here while your order has a driver.',
@@ -50,6 +52,12 @@ export const chat = defineMessages(
     driverChanged: 'تغيّر السائق. السائق الجديد لا يرى الرسائل السابقة.',
     loadFailed: 'تعذّر تحميل بعض الرسائل.',
     deleteMessage: 'حذف',
+    unread_zero: 'لا رسائل جديدة',
+    unread_one: 'رسالة جديدة',
+    unread_two: 'رسالتان جديدتان',
+    unread_few: '{{count}} رسائل جديدة',
+    unread_many: '{{count}} رسالة جديدة',
+    unread_other: '{{count}} رسالة جديدة',
     states: {
       closed: 'أُغلقت المحادثة بعد 24 ساعة من انتهاء الطلب.',
       without_driver: 'تقدر تكتب هنا إذا كان لطلبك سائق.',

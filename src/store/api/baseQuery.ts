@@ -16,13 +16,17 @@ import type { ThunkExtra } from '../thunkExtra';
 import type { ErrorResponse } from './generated';
 
 // RootState would be a circular type here, since it contains the API's own state.
-type RequestState = { session: SessionState; settings: SettingsState };
+type RequestState = {
+  network: { isOnline: boolean };
+  session: SessionState;
+  settings: SettingsState;
+};
 
 type BaseQuery = BaseQueryFn<FetchArgs, unknown, ApiError, Pick<FetchBaseQueryArgs, 'fetchFn'>>;
 
 export const baseQuery: BaseQuery = async (args, api, options) => {
   const getState = api.getState as () => RequestState;
-  const { session, settings } = getState();
+  const { network, session, settings } = getState();
   const sendRequest = fetchBaseQuery({
     baseUrl: (api.extra as ThunkExtra).services.config.apiUrl,
     timeout: REQUEST_TIMEOUT_MS,
@@ -39,7 +43,9 @@ export const baseQuery: BaseQuery = async (args, api, options) => {
     return { error: { kind: 'unexpected' } };
   }
   const error = result.error && convertError(result.error, result.meta?.request);
-  if (error?.kind !== 'timeout') api.dispatch(connectivityChanged(error?.kind !== 'unreachable'));
+  if (error?.kind === 'unreachable') api.dispatch(connectivityChanged(false));
+  // A reply to a request from before the connection dropped does not show that it is back.
+  else if (error?.kind !== 'timeout' && !network.isOnline) api.dispatch(connectivityChanged(true));
   if (session.token && result.error?.status === 401) api.dispatch(tokenRefused());
   return error ? { error } : { data: result.data };
 };

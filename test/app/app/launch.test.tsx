@@ -54,6 +54,16 @@ test('a reply clears the banner although the device still reports offline', asyn
   expect(screen.queryByText('You are offline')).toBeNull();
 });
 
+test('a reply to a request from before the device went offline keeps the banner', async () => {
+  const replyLater = () => new Promise((resolve) => setTimeout(resolve, 1_000, { order: null }));
+  const { services } = await renderApp({ routes: { 'GET /orders/active': replyLater } });
+  await services.network.setConnected(false);
+
+  await advanceTime(1_000);
+
+  expect(screen.getByText('You are offline')).toBeOnTheScreen();
+});
+
 test("the app opens in the profile's language", async () => {
   await renderApp({ routes: { 'GET /me': { ...PROFILE, language: 'ar' } } });
 
