@@ -6,7 +6,7 @@ import { GoogleMark } from '@/components/auth/GoogleMark';
 import { LegalNote } from '@/components/auth/LegalNote';
 import { SignInHero } from '@/components/auth/SignInHero';
 import { Button, Notice, Text } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { useChangeLanguage } from '@/hooks/account/useChangeLanguage';
 import { useLegalLinks } from '@/hooks/account/useLegalLinks';
 import { useProviderSignIn } from '@/hooks/auth/useProviderSignIn';
@@ -14,48 +14,51 @@ import type { ScreenProps } from '@/navigation/types';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   const { signIn, busyProvider, errorMessage } = useProviderSignIn();
   const changeLanguage = useChangeLanguage();
   const legalLinks = useLegalLinks();
   return (
-    <ScrollView bounces={false} contentContainerStyle={[styles.page, { paddingBottom: bottom }]}>
-      <SignInHero onChangeLanguage={changeLanguage} />
-      <View style={styles.introduction}>
-        <Text role="heading" variant="headline" maxFontSizeMultiplier={1.4}>
-          {t('auth.headline')}
-        </Text>
-        <Text color="textSecondary">{t('auth.tagline')}</Text>
-      </View>
-      <View style={styles.actions}>
-        {errorMessage && <Notice message={errorMessage} />}
-        <Button
-          icon="call"
-          label={t('auth.continueWithPhone')}
-          onPress={() => navigation.navigate('Phone')}
-        />
-        <Button
-          variant="black"
-          icon="logo-apple"
-          label={t('auth.continueWithApple')}
-          busy={busyProvider === 'apple'}
-          onPress={() => signIn('apple')}
-        />
-        <Button
-          variant="outline"
-          icon={<GoogleMark />}
-          label={t('auth.continueWithGoogle')}
-          busy={busyProvider === 'google'}
-          onPress={() => signIn('google')}
-        />
-        <LegalNote {...legalLinks} />
-      </View>
-    </ScrollView>
+    <View style={[styles.screen, { paddingTop: top }]}>
+      <ScrollView bounces={false} contentContainerStyle={[styles.page, { paddingBottom: bottom }]}>
+        <SignInHero onChangeLanguage={changeLanguage} />
+        <View style={styles.introduction}>
+          <Text role="heading" variant="headline" maxFontSizeMultiplier={1.4}>
+            {t('auth.headline')}
+          </Text>
+          <Text color="textSecondary">{t('auth.tagline')}</Text>
+        </View>
+        <View style={styles.actions}>
+          {errorMessage && <Notice message={errorMessage} />}
+          <Button
+            icon="call"
+            label={t('auth.continueWithPhone')}
+            onPress={() => navigation.navigate('Phone')}
+          />
+          <Button
+            variant="black"
+            icon="logo-apple"
+            label={t('auth.continueWithApple')}
+            busy={busyProvider === 'apple'}
+            onPress={() => signIn('apple')}
+          />
+          <Button
+            variant="outline"
+            icon={<GoogleMark />}
+            label={t('auth.continueWithGoogle')}
+            busy={busyProvider === 'google'}
+            onPress={() => signIn('google')}
+          />
+          <LegalNote {...legalLinks} />
+        </View>
+      </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, gap: spacing.lg },
+  screen: { flex: 1, backgroundColor: colors.primaryTint },
+  page: { flexGrow: 1, gap: spacing.lg, backgroundColor: colors.background },
   introduction: { flexGrow: 1, gap: spacing.xs, paddingHorizontal: spacing.xl },
   actions: { gap: 10, paddingHorizontal: spacing.xl },
 });

@@ -66,6 +66,21 @@ describeInBothLanguages((language) => {
     await capture('sign-out');
   });
 
+  test('account offline', async ({ app, page, customer, t, capture }) => {
+    await app.open('/account', customer);
+    await expect(page.getByText(t('account.savedCards'))).toBeVisible();
+    await app.goOffline();
+    await expect(page.getByText(t('common.offlineBanner'))).toBeVisible();
+    await capture('account-offline');
+  });
+
+  test('notifications denied', async ({ app, page, customer, t, capture }) => {
+    await app.open('/account', customer);
+    await page.getByRole('switch').click();
+    await page.getByText(t('account.notifications.denied')).scrollIntoViewIfNeeded();
+    await capture('notifications-denied');
+  });
+
   test('account without a phone', async ({ app, page, server, customer, t, capture }) => {
     const profile = await customer.api.get<object>('/me');
     const json = { ...profile, phone: null, fullName: LONGEST_NAMES[language] };

@@ -1,9 +1,11 @@
 """Settings, read from the environment variables of the same names in upper case."""
 
+import re
 from pathlib import Path
 from typing import Annotated, Literal, cast
 
 from flask import current_app
+from joserfc.jwk import ECKey
 from pydantic import AfterValidator, Field, PositiveInt, SecretStr, ValidationError
 from pydantic_settings import BaseSettings
 
@@ -17,6 +19,17 @@ def _limit_seller_name(name: str) -> str:
     if not 0 < len(name.encode()) <= MAX_SELLER_NAME_BYTES:
         raise ValueError(f"must be 1 to {MAX_SELLER_NAME_BYTES} bytes in UTF-8")
     return name
+
+
+def _validate_address_template(template: SecretStr) -> SecretStr:
+    if not re.fullmatch(r"[^{}]*\{(digits|phone)\}[^{}]*", template.get_secret_value()):
+        raise ValueError("must contain {digits} or {phone} once, and no other braces")
+    return template
+
+
+def _validate_private_key(key: SecretStr) -> SecretStr:
+    ECKey.import_key(key.get_secret_value())
+    return key
 
 
 class Settings(BaseSettings):
@@ -42,7 +55,7 @@ class Settings(BaseSettings):
     mail_password: SecretStr = SecretStr("")
     mail_sender: str
     mail_timeout_seconds: float = 5
-    sms_address_template: SecretStr
+    sms_address_template: Annotated[SecretStr, AfterValidator(_validate_address_template)]
     sms_subject: str = ""
 
     # Sign-in providers
@@ -50,7 +63,7 @@ class Settings(BaseSettings):
     apple_client_id: str
     apple_team_id: str
     apple_key_id: str
-    apple_private_key: SecretStr
+    apple_private_key: Annotated[SecretStr, AfterValidator(_validate_private_key)]
     apple_url: str = "https://appleid.apple.com"
     google_client_id: str
     google_authorization_url: str = "https://accounts.google.com/o/oauth2/v2/auth"

@@ -17,7 +17,7 @@ def save_profile(auth_user_id: UUID, profile: ProfileRequest) -> Customer:
     customer = db.session.scalar(select(Customer).where(Customer.auth_user_id == user.id))
     if customer is None:
         customer = Customer(auth_user_id=user.id, phone=user.phone)
-    customer.full_name = " ".join(profile.full_name.split())
+    customer.full_name = profile.full_name
     customer.language = profile.language
     if profile.push_enabled is not None:
         customer.push_enabled = profile.push_enabled

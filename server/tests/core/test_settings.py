@@ -8,3 +8,14 @@ def test_missing_secret_stops_start_up_and_is_named(monkeypatch):
 
     with pytest.raises(SystemExit, match="JWT_SECRET_KEY: Field required"):
         load_settings()
+
+
+@pytest.mark.parametrize(
+    ("name", "value"),
+    [("SMS_ADDRESS_TEMPLATE", "{number}@sms.test"), ("APPLE_PRIVATE_KEY", "AuthKey.p8")],
+)
+def test_unusable_sign_in_setting_stops_start_up_and_is_named(monkeypatch, name, value):
+    monkeypatch.setenv(name, value)
+
+    with pytest.raises(SystemExit, match=name):
+        load_settings()

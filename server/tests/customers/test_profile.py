@@ -24,7 +24,7 @@ def test_first_save_creates_the_profile(new_user_client):
     assert new_user_client.get("/me").json["fullName"] == "نورة القحطاني"
 
 
-@pytest.mark.parametrize("full_name", ["   ", "a" * 101, "a\x00b", "\ud800"], ids=ascii)
+@pytest.mark.parametrize("full_name", ["   ", "\u200f", "a" * 101, "a\x00b", "\ud800"], ids=ascii)
 def test_invalid_name_is_refused(client, full_name):
     response = client.put("/me", json={"fullName": full_name, "language": "en"})
 

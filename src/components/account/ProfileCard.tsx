@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Button, Card, IconButton, Sheet, Text } from '@/components/ui';
-import { colors, radii } from '@/constants/theme';
 import { formatPhoneNumber } from '@/features/auth/phoneNumber';
 import { useNameForm } from '@/hooks/account/useNameForm';
 import type { Profile } from '@/store/api/generated';
@@ -14,41 +13,47 @@ export function ProfileCard({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
   const closeEditor = () => setIsEditing(false);
-  const form = useNameForm(profile.fullName, closeEditor);
   return (
     <>
-      <Card variant="tinted" style={styles.card}>
-        <View style={styles.ring}>
-          <Avatar name={profile.fullName} tone="primary" />
-        </View>
+      <Card style={styles.card}>
+        <Avatar name={profile.fullName} tone="primary" />
         <View style={styles.text}>
-          <Text variant="subtitle" numberOfLines={2}>
+          <Text variant="subtitle" numberOfLines={2} maxFontSizeMultiplier={1.4}>
             {profile.fullName}
           </Text>
           {profile.phone && (
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
               {formatPhoneNumber(profile.phone)}
             </Text>
           )}
         </View>
         <IconButton
-          icon="pencil"
+          icon="create-outline"
+          variant="muted"
           label={t('account.name.edit')}
           onPress={() => setIsEditing(true)}
-          style={styles.edit}
         />
       </Card>
       <Sheet visible={isEditing} onClose={closeEditor} title={t('account.name.edit')}>
-        <NameField form={form} />
-        <Button label={t('common.save')} busy={form.isSaving} onPress={form.submit} />
+        <NameEditor fullName={profile.fullName} onSaved={closeEditor} />
       </Sheet>
+    </>
+  );
+}
+
+/** Owns the text: props reach a sheet's content one render late, which would move the caret. */
+function NameEditor({ fullName, onSaved }: { fullName: string; onSaved: () => void }) {
+  const { t } = useTranslation();
+  const form = useNameForm(fullName, onSaved);
+  return (
+    <>
+      <NameField form={form} />
+      <Button label={t('common.save')} busy={form.isSaving} onPress={form.submit} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
-  ring: { padding: 3, borderRadius: radii.card + 2, backgroundColor: colors.surface },
   text: { flex: 1 },
-  edit: { backgroundColor: colors.surface },
 });

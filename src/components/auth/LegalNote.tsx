@@ -18,6 +18,9 @@ export function LegalNote({ openTerms, openPrivacy }: LegalNoteProps) {
       </Text>
       <View style={styles.links}>
         <LegalLink label={t('account.terms')} onPress={openTerms} />
+        <Text variant="caption" color="textSecondary">
+          {t('auth.and')}
+        </Text>
         <LegalLink label={t('account.privacy')} onPress={openPrivacy} />
       </View>
     </View>
@@ -40,7 +43,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'center',
-    columnGap: spacing.lg,
+    alignItems: 'center',
+    columnGap: spacing.xs,
     marginTop: -spacing.md,
   },
   link: { minHeight: sizes.target, justifyContent: 'center' },

@@ -27,10 +27,16 @@ export function SignInHero({ onChangeLanguage }: { onChangeLanguage: (to: Langua
     width * MAX_SKYLINE_ASPECT,
   );
   return (
-    <View style={[styles.hero, { paddingTop: insets.top + spacing.md }]}>
+    <View style={styles.hero}>
       <View style={styles.brandRow}>
         <Image source={logo} alt="" style={styles.logo} />
-        <Text variant="headline" color="primary" allowFontScaling={false} style={styles.name}>
+        <Text
+          variant="headline"
+          color="primary"
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={styles.name}
+        >
           {t('common.appName')}
         </Text>
         <Pressable haptic style={styles.language} onPress={() => onChangeLanguage(otherLanguage)}>
@@ -47,7 +53,8 @@ export function SignInHero({ onChangeLanguage }: { onChangeLanguage: (to: Langua
 
 const styles = StyleSheet.create({
   hero: {
-    flexGrow: 1,
+    flexGrow: 2,
+    paddingTop: spacing.md,
     justifyContent: 'space-between',
     overflow: 'hidden',
     borderBottomStartRadius: radii.sheet,

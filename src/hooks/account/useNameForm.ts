@@ -13,10 +13,11 @@ export function useNameForm(initialName: string, onSaved?: () => void) {
   const [name, setName] = useState(initialName);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const fullName = name.trim();
+  const isBlank = !/[\p{L}\p{N}]/u.test(name);
 
   async function submit() {
     setHasSubmitted(true);
-    if (!fullName || isSaving) return;
+    if (isBlank || isSaving) return;
     const { data } = await saveProfile({ profileRequest: { fullName, language } });
     if (data) onSaved?.();
   }
@@ -26,7 +27,7 @@ export function useNameForm(initialName: string, onSaved?: () => void) {
     setName,
     submit,
     isSaving,
-    fieldError: hasSubmitted && !fullName ? t('account.name.required') : undefined,
+    fieldError: hasSubmitted && isBlank ? t('account.name.required') : undefined,
     errorMessage: error && getErrorMessage(error, t),
   };
 }

@@ -33,7 +33,7 @@ export const account = defineMessages(
     privacy: 'Privacy policy',
     signOut: 'Sign out',
     signOutTitle: 'Sign out?',
-    signOutMessage: 'Your orders and wallet stay in your account. Unsent drafts leave this phone.',
+    signOutMessage: 'Your orders and wallet stay in your account. Drafts on this phone are erased.',
     deletion: {
       title: 'Delete account',
       introduction: 'Deleting is permanent. If you sign in again, you start with an empty account.',

@@ -8,6 +8,7 @@ export const auth = defineMessages(
     continueWithApple: 'Continue with Apple',
     continueWithGoogle: 'Continue with Google',
     agreement: 'By continuing, you accept our',
+    and: 'and',
     phone: {
       title: 'What is your number?',
       message: 'We will text you a code to sign in or create your account.',
@@ -38,6 +39,7 @@ export const auth = defineMessages(
     continueWithApple: 'المتابعة باستخدام Apple',
     continueWithGoogle: 'المتابعة باستخدام Google',
     agreement: 'بالمتابعة، أنت توافق على',
+    and: 'و',
     phone: {
       title: 'ما رقم جوالك؟',
       message: 'نرسل لك رمز تحقق للدخول أو لإنشاء حسابك.',
