@@ -71,9 +71,16 @@ def mark_messages_read(reader: Participant, request: ReadMessagesRequest) -> Non
 
 
 def _get_chat_state(order: Order) -> ChatState:
-    if order.ended_at and get_current_time() >= order.ended_at + OPEN_DURATION_AFTER_ORDER:
+    if order.ended_at and (
+        get_current_time() >= order.ended_at + OPEN_DURATION_AFTER_ORDER
+        or _is_customer_deleted(order)
+    ):
         return ChatState.CLOSED
     return ChatState.OPEN if order.driver_id else ChatState.WITHOUT_DRIVER
+
+
+def _is_customer_deleted(order: Order) -> bool:
+    return db.session.scalar(select(Customer.auth_user_id).filter_by(id=order.customer_id)) is None
 
 
 def _lock_participant_order(participant: Participant, order_id: UUID) -> Order:

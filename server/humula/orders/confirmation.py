@@ -8,9 +8,8 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from humula.core.database import db, lock_row
-from humula.core.errors import InvalidTokenError
-from humula.customers.models import Customer
+from humula.core.database import db
+from humula.customers.locking import lock_undeleted_customer
 from humula.orders.errors import ActiveOrderExistsError, PriceChangedError
 from humula.orders.funds import release_undecided_payment
 from humula.orders.models import Order, OrderPaymentStatus, PaymentMethod
@@ -33,8 +32,7 @@ def confirm_order(customer_id: UUID, idempotency_key: str, request: OrderRequest
         return order
     trip = price_trip(request.pickup, request.dropoff, request.vehicle_code, request.loader_count)
 
-    if lock_row(Customer, customer_id).auth_user_id is None:
-        raise InvalidTokenError
+    lock_undeleted_customer(customer_id)
     order = _find_repeated_order(customer_id, idempotency_key, request)
     if order is None:
         _validate_confirmation(customer_id, request, trip)

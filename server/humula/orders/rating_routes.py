@@ -4,6 +4,7 @@ from apiflask import APIBlueprint
 
 from humula.core.database import db
 from humula.customers.guards import customer_auth, get_current_customer
+from humula.customers.locking import lock_undeleted_customer
 from humula.orders.access import get_customer_order
 from humula.orders.locking import lock_order
 from humula.orders.models import Order
@@ -43,7 +44,8 @@ def record_rating_prompt(order_id: UUID) -> str:
 
 def _lock_completed_order(order_id: UUID) -> tuple[Order, UUID]:
     """Return the customer's completed order and the id of its driver."""
-    order = lock_order(get_customer_order(get_current_customer().id, order_id).id)
+    customer = lock_undeleted_customer(get_current_customer().id)
+    order = lock_order(get_customer_order(customer.id, order_id).id)
     if order.status is not OrderStatus.COMPLETED or order.driver_id is None:
         raise RatingNotAllowedError
     return order, order.driver_id

@@ -4,9 +4,9 @@ from uuid import UUID
 
 from sqlalchemy import delete, func, select
 
-from humula.core.database import db, lock_row
+from humula.core.database import db
 from humula.core.errors import NotFoundError
-from humula.customers.models import Customer
+from humula.customers.locking import lock_undeleted_customer
 from humula.places.errors import (
     SavedPlaceLimitError,
     SavedPlaceNameRequiredError,
@@ -34,7 +34,7 @@ def save_place(customer_id: UUID, place_id: UUID, request: SavedPlaceRequest) ->
     if not is_inside_saudi_arabia(request):
         raise SavedPlaceOutsideServiceAreaError
 
-    lock_row(Customer, customer_id)
+    lock_undeleted_customer(customer_id)
     place = db.session.get(SavedPlace, place_id) or SavedPlace(id=place_id, customer_id=customer_id)
     if place.customer_id != customer_id:
         raise NotFoundError

@@ -6,6 +6,7 @@ from sqlalchemy import select
 from humula.core.clock import get_current_time
 from humula.core.database import db
 from humula.core.errors import NotFoundError
+from humula.customers.locking import lock_undeleted_customer
 from humula.orders.access import get_customer_order
 from humula.orders.locking import lock_order
 from humula.photos.service import attach_photos, list_photo_ids
@@ -17,6 +18,7 @@ MAX_REPORTS_PER_ORDER = 5
 
 
 def create_report(customer_id: UUID, order_id: UUID, request: ReportRequest) -> Report:
+    lock_undeleted_customer(customer_id)
     lock_order(get_customer_order(customer_id, order_id).id)
     reports = list_order_reports(customer_id, order_id)
     for report in reports:

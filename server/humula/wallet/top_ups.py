@@ -4,10 +4,9 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from humula.core.database import db, lock_row
-from humula.core.errors import InvalidTokenError
+from humula.core.database import db
 from humula.core.money import format_amount
-from humula.customers.models import Customer
+from humula.customers.locking import lock_undeleted_customer
 from humula.payments.models import Payment, PaymentStatus
 from humula.payments.schemas import PaymentSource
 from humula.payments.service import create_payment, find_repeated_payment, submit_payment
@@ -30,8 +29,7 @@ def top_up_wallet(
     customer_id: UUID, idempotency_key: str, amount_halalas: int, source: PaymentSource
 ) -> tuple[Payment, bool]:
     """Return the top-up's payment, and whether an earlier request with the key created it."""
-    if lock_row(Customer, customer_id).auth_user_id is None:
-        raise InvalidTokenError
+    lock_undeleted_customer(customer_id)
     repeated_payment = find_repeated_payment(customer_id, idempotency_key, amount_halalas, source)
     payment = repeated_payment or _create_top_up(
         customer_id, idempotency_key, amount_halalas, source

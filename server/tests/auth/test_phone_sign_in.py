@@ -8,6 +8,7 @@ from humula.auth.models import PhoneCode
 from humula.core.database import db
 from humula.core.settings import get_settings
 from tests.support.concurrency import run_concurrently
+from tests.support.production import run_production_server
 
 PHONE = "+966501234567"
 
@@ -170,6 +171,17 @@ def test_sixth_code_in_an_hour_reports_the_wait(start, clock):
         clock.advance(minutes=2)
 
     assert start().json["message"].endswith("Try again in 50 min.")
+
+
+def test_eleventh_code_in_a_minute_from_one_address_reports_the_wait(sms_inbox):
+    with run_production_server(ADDRESS_RATE_LIMITS_ENABLED="true") as server:
+        responses = [
+            server.http.post("/auth/phone/start", json={"phone": f"5000001{index:02}"})
+            for index in range(11)
+        ]
+
+    assert [response.status_code for response in responses] == [200] * 10 + [429]
+    assert int(responses[-1].headers["Retry-After"]) > 0
 
 
 def test_code_is_not_stored_in_plain_text(code):

@@ -9,8 +9,10 @@ from sqlalchemy import text
 import humula
 from humula.auth.models import AuthUser
 from humula.auth.tasks import revoke_apple_grants
+from humula.chat.errors import ChatClosedError
 from humula.core.clock import get_current_time
 from humula.core.database import Base, db
+from humula.core.errors import InvalidTokenError
 from humula.deletion.service import ERASURE_MODULES
 from humula.invoices.models import Invoice
 from humula.orders.delivery import deliver_order
@@ -19,6 +21,8 @@ from humula.orders.status import OrderStatus
 from humula.payments.cards import purge_deleted_cards
 from humula.photos.service import attach_photos
 from humula.photos.storage import build_photo_path
+from humula.places.saved_places import save_place
+from humula.places.schemas import SavedPlaceRequest
 from tests.support.chat import send_as_customer, send_as_driver
 from tests.support.drivers import send_position
 from tests.support.factories import create_customer, create_driver, create_order
@@ -158,6 +162,21 @@ def test_invoice_stays(order, order_details, delete_account):
     delete_account()
 
     assert db.session.get_one(Invoice, order.id).total_halalas == 13_225
+
+
+def test_driver_cannot_write_to_the_erased_chat(order, order_details, delete_account):
+    delete_account()
+
+    with pytest.raises(ChatClosedError):
+        send_as_driver(order)
+
+
+def test_request_that_waited_for_the_deletion_stores_nothing(customer, delete_account):
+    request = SavedPlaceRequest(kind="home", lat=24.6, lng=46.7, label="Al Malaz")
+    delete_account()
+
+    with pytest.raises(InvalidTokenError):
+        save_place(customer.id, uuid4(), request)
 
 
 def test_photo_file_is_deleted(photo, order_details, delete_account):
