@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { PaymentMethodList } from '@/components/payments/PaymentMethodList';
-import { Button, Card, ErrorState, ListRow, Notice, Screen, Skeleton, Text } from '@/components/ui';
+import { Button, ErrorState, Notice, Screen, Skeleton } from '@/components/ui';
 import { AmountPicker } from '@/components/wallet/AmountPicker';
 import { formatAmount } from '@/features/format/amount';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
@@ -21,8 +21,7 @@ export function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
           <ErrorState error={topUp.loadError} onRetry={topUp.refetch} />
         ) : (
           <>
-            <Skeleton height={70} />
-            <Skeleton height={190} />
+            <Skeleton height={250} />
             <Skeleton height={130} />
           </>
         )}
@@ -56,21 +55,6 @@ export function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
       footer={footer}
       footerNote={isOnline ? amountNote : t('common.offlineReason')}
     >
-      <Card variant="list">
-        <ListRow
-          icon="wallet-outline"
-          tone="primary"
-          title={t('wallet.balance')}
-          subtitle={
-            wallet.pendingTopUpHalalas > 0 && !isPaying
-              ? t('wallet.pendingAmount', {
-                  amount: formatAmount(wallet.pendingTopUpHalalas, { signed: true }),
-                })
-              : null
-          }
-          trailing={<Text variant="subtitle">{formatAmount(wallet.balanceHalalas)}</Text>}
-        />
-      </Card>
       <AmountPicker
         wallet={wallet}
         text={topUp.amountText}

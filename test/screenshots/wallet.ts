@@ -8,10 +8,13 @@ describeInBothLanguages(() => {
     await expect(page.getByText(t('wallet.empty.title'))).toBeVisible();
     await capture('empty');
 
+    // The app is closed meanwhile, so that the order's toast does not cover the balance.
+    await page.goto('about:blank');
     await customer.topUpWallet(200_000);
     await customer.createOrder({ status: 'cancelled' });
     await customer.topUpWallet(5_000, { cardNumber: TEST_CARDS.insufficientFunds });
     await customer.topUpWallet(10_000, { cardNumber: TEST_CARDS.threeDSecure });
+    await app.open('/wallet');
     await expect(page.getByText(`${t('wallet.entries.pending')} ·`)).toBeVisible();
     await capture('history');
 
@@ -51,6 +54,7 @@ describeInBothLanguages(() => {
     await enterCard(page, t, '4464040000000001');
     await page.getByRole('textbox', { name: t('payments.card.expiry') }).fill('0120');
     await submitTopUp(page, t);
+    await page.getByText(t('payments.card.privacy')).scrollIntoViewIfNeeded();
     await capture('top-up-invalid-card');
 
     await enterCard(page, t, TEST_CARDS.declined, { save: true });

@@ -7,6 +7,7 @@ from sqlalchemy import case, func, select
 
 from humula.core.clock import get_current_time
 from humula.core.database import db
+from humula.customers.models import Customer
 from humula.payments.models import IS_UNSETTLED, UNDECIDED_STATUSES, Payment, RefundStatus
 from humula.wallet.models import TransactionStatus, Wallet, WalletTransaction
 
@@ -36,6 +37,17 @@ def check_balances() -> Iterator[str]:
             f"Customer {customer_id}: the balance is {balance_halalas} halalas,"
             f" and the transactions sum to {total_halalas}"
         )
+
+
+def check_deleted_accounts() -> Iterator[str]:
+    """A top-up that was given up as lost can still succeed after its account is deleted."""
+    statement = (
+        select(Wallet.customer_id, Wallet.balance_halalas)
+        .join(Customer, Customer.id == Wallet.customer_id)
+        .where(Customer.auth_user_id.is_(None), Wallet.balance_halalas > 0)
+    )
+    for customer_id, balance_halalas in db.session.execute(statement):
+        yield f"Customer {customer_id} is deleted and is owed {balance_halalas} halalas"
 
 
 def check_top_ups() -> Iterator[str]:

@@ -8,6 +8,7 @@ from humula.core.database import db
 
 DATABASE_CHECKS = (
     ledger_checks.check_balances,
+    ledger_checks.check_deleted_accounts,
     ledger_checks.check_top_ups,
     ledger_checks.check_pending_transactions,
     ledger_checks.check_overdue_settlements,

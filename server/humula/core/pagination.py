@@ -9,11 +9,11 @@ from pydantic import AwareDatetime, Field, TypeAdapter
 from sqlalchemy import Select, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
-from humula.core.database import Base, db
+from humula.core.database import db
 from humula.core.errors import InvalidInputError
 from humula.core.schemas import Schema
 
-RowT = TypeVar("RowT", bound=Base)
+RowT = TypeVar("RowT")
 
 _cursor_adapter = TypeAdapter(tuple[AwareDatetime, UUID])
 

@@ -1,7 +1,6 @@
 """What the customer reads when a payment fails."""
 
 from humula.core.language import Language, LocalizedText, get_request_language
-from humula.payments.models import Payment
 
 NOT_RECEIVED_CODE = "not_received"
 
@@ -21,10 +20,10 @@ _ARABIC_MESSAGES = {
 }
 
 
-def translate_failure(payment: Payment) -> str | None:
+def translate_failure(code: str | None, provider_message: str | None) -> str | None:
     """Return the provider's message, in Arabic if the request asks and the code is known."""
-    if payment.failure_code == NOT_RECEIVED_CODE:
+    if code == NOT_RECEIVED_CODE:
         return _NOT_RECEIVED.translate()
-    if get_request_language() is Language.AR and payment.failure_code in _ARABIC_MESSAGES:
-        return _ARABIC_MESSAGES[payment.failure_code]
-    return payment.failure_message
+    if code in _ARABIC_MESSAGES and get_request_language() is Language.AR:
+        return _ARABIC_MESSAGES[code]
+    return provider_message

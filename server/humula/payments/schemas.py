@@ -46,12 +46,14 @@ class PaymentResult(Schema):
 
     @classmethod
     def from_payment(cls, payment: Payment) -> Self:
+        # A hold that only awaits its release pays for nothing.
+        is_released = payment.status is PaymentStatus.AUTHORIZED and payment.release_requested
         return cls(
             id=payment.id,
-            status=payment.status,
+            status=PaymentStatus.RELEASED if is_released else payment.status,
             amount_halalas=payment.amount_halalas,
             verification_url=payment.verification_url,
-            failure_message=translate_failure(payment),
+            failure_message=translate_failure(payment.failure_code, payment.failure_message),
         )
 
 

@@ -2,7 +2,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
-from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from humula.core.database import Base, CreationTime, UuidPrimaryKey
 from humula.customers.models import Customer
@@ -70,7 +70,3 @@ class WalletTransaction(Base):
     # The reference of a payout that support made outside the provider.
     manual_reference: Mapped[str | None]
     created_at: Mapped[CreationTime]
-
-    payment: Mapped[Payment | None] = relationship()
-    # The vehicle of the order, loaded only for the customer's list.
-    vehicle_code: Mapped[str | None] = query_expression()

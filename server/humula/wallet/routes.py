@@ -3,12 +3,11 @@ from apiflask import APIBlueprint
 from humula.core.pagination import PageQuery
 from humula.customers.guards import customer_auth, get_current_customer
 from humula.payments.schemas import IdempotencyHeaders, PaymentResult
-from humula.wallet import refunds, service, top_ups
+from humula.wallet import history, refunds, service, top_ups
 from humula.wallet.schemas import (
     BalanceRefundResult,
     TopUpRequest,
     TopUpResult,
-    WalletEntry,
     WalletEntryPage,
     WalletSummary,
 )
@@ -21,10 +20,10 @@ blueprint = APIBlueprint("wallet", __name__, tag="Wallet")
 @blueprint.output(WalletSummary)
 def get_wallet() -> WalletSummary:
     """Get the balance and the top-up limits."""
-    customer_id = get_current_customer().id
+    totals = service.get_totals(get_current_customer().id)
     return WalletSummary(
-        balance_halalas=service.get_balance(customer_id),
-        pending_top_up_halalas=service.sum_pending_top_ups(customer_id),
+        balance_halalas=totals.balance_halalas,
+        pending_top_up_halalas=totals.pending_top_up_halalas,
         min_top_up_halalas=top_ups.MIN_TOP_UP_HALALAS,
         max_top_up_halalas=top_ups.MAX_TOP_UP_HALALAS,
         cap_halalas=top_ups.WALLET_CAP_HALALAS,
@@ -37,9 +36,7 @@ def get_wallet() -> WalletSummary:
 @blueprint.output(WalletEntryPage)
 def list_wallet_transactions(query: PageQuery) -> WalletEntryPage:
     """List the transactions, newest first."""
-    rows, next_cursor = service.list_transactions(get_current_customer().id, query)
-    items = [WalletEntry.from_transaction(row) for row in rows]
-    return WalletEntryPage(items=items, next_cursor=next_cursor)
+    return history.list_entries(get_current_customer().id, query)
 
 
 @blueprint.post("/wallet/topup")

@@ -1,15 +1,13 @@
 from datetime import datetime
-from typing import Self
 from uuid import UUID
 
 from pydantic import Field
 
 from humula.core.schemas import Schema
-from humula.payments.failures import translate_failure
 from humula.payments.models import SourceType
 from humula.payments.schemas import PaymentResult, PaymentSource
 from humula.vehicles.models import VehicleCode
-from humula.wallet.models import TransactionStatus, TransactionType, WalletTransaction
+from humula.wallet.models import TransactionStatus, TransactionType
 
 
 class WalletSummary(Schema):
@@ -43,23 +41,6 @@ class WalletEntry(Schema):
     card_brand: str | None
     card_last4: str | None
     failure_message: str | None
-
-    @classmethod
-    def from_transaction(cls, transaction: WalletTransaction) -> Self:
-        payment = transaction.payment
-        return cls(
-            id=transaction.id,
-            type=transaction.type,
-            status=transaction.status,
-            amount_halalas=transaction.amount_halalas,
-            order_id=transaction.order_id,
-            vehicle_code=transaction.vehicle_code,
-            created_at=transaction.created_at,
-            source_type=payment.source_type if payment else None,
-            card_brand=payment.card_brand if payment else None,
-            card_last4=payment.card_last4 if payment else None,
-            failure_message=translate_failure(payment) if payment else None,
-        )
 
 
 class WalletEntryPage(Schema):

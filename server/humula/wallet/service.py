@@ -1,52 +1,45 @@
 """The balance and its transactions. A caller that moves money locks the customer and commits."""
 
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, column, exists, func, literal, select, table, update
+from sqlalchemy import bindparam, exists, func, select, text, update
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import joinedload, with_expression
 
 from humula.core.database import db
-from humula.core.pagination import PageQuery, fetch_page
 from humula.core.realtime import emit_to_customer
 from humula.payments.models import Payment, RefundStatus
 from humula.wallet.errors import InsufficientBalanceError
 from humula.wallet.events import WalletUpdatedEvent
 from humula.wallet.models import TransactionStatus, TransactionType, Wallet, WalletTransaction
 
-_orders = table("orders", column("id"), column("vehicle_code"))
-
-_SELECT_ENTRIES = select(WalletTransaction).options(
-    joinedload(WalletTransaction.payment).load_only(
-        Payment.source_type,
-        Payment.card_brand,
-        Payment.card_last4,
-        Payment.failure_code,
-        Payment.failure_message,
-    ),
-    with_expression(
-        WalletTransaction.vehicle_code,
-        select(_orders.c.vehicle_code)
-        .where(_orders.c.id == WalletTransaction.order_id)
-        .scalar_subquery(),
-    ),
+_SELECT_TOTALS = select(
+    select(Wallet.balance_halalas)
+    .where(Wallet.customer_id == bindparam("customer_id"))
+    .scalar_subquery(),
+    select(func.sum(WalletTransaction.amount_halalas))
+    # Literal SQL, so that a prepared statement can use the partial index.
+    .where(WalletTransaction.customer_id == bindparam("customer_id"), text("status = 'pending'"))
+    .scalar_subquery(),
 )
 
 
+class WalletTotals(NamedTuple):
+    balance_halalas: int
+    pending_top_up_halalas: int
+
+
+def get_totals(customer_id: UUID) -> WalletTotals:
+    balance, pending = db.session.execute(_SELECT_TOTALS, {"customer_id": customer_id}).one()
+    return WalletTotals(balance or 0, pending or 0)
+
+
 def get_balance(customer_id: UUID) -> int:
-    statement = select(Wallet.balance_halalas).where(Wallet.customer_id == customer_id)
-    return db.session.scalar(statement) or 0
-
-
-def sum_pending_top_ups(customer_id: UUID) -> int:
-    statement = select(func.sum(WalletTransaction.amount_halalas)).where(
-        WalletTransaction.customer_id == customer_id, _is_pending()
-    )
-    return db.session.scalar(statement) or 0
+    return get_totals(customer_id).balance_halalas
 
 
 def has_pending_top_up(customer_id: UUID) -> bool:
-    return sum_pending_top_ups(customer_id) > 0
+    return get_totals(customer_id).pending_top_up_halalas > 0
 
 
 def has_pending_refund(customer_id: UUID) -> bool:
@@ -55,13 +48,6 @@ def has_pending_refund(customer_id: UUID) -> bool:
         Payment.customer_id == customer_id, Payment.refund_status == RefundStatus.PENDING
     )
     return bool(db.session.scalar(select(condition)))
-
-
-def list_transactions(
-    customer_id: UUID, query: PageQuery
-) -> tuple[list[WalletTransaction], str | None]:
-    statement = _SELECT_ENTRIES.where(WalletTransaction.customer_id == customer_id)
-    return fetch_page(statement, WalletTransaction.created_at, WalletTransaction.id, query)
 
 
 def debit_wallet(customer_id: UUID, amount_halalas: int, order_id: UUID) -> None:
@@ -121,8 +107,3 @@ def _change_balance(customer_id: UUID, amount_halalas: int) -> None:
     )
     if db.session.scalar(statement) is None:
         raise InsufficientBalanceError(balance_halalas=get_balance(customer_id))
-
-
-def _is_pending() -> ColumnElement[bool]:
-    # Inlined, so that a prepared statement can use the partial index.
-    return WalletTransaction.status == literal(TransactionStatus.PENDING, literal_execute=True)

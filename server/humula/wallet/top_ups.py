@@ -13,7 +13,7 @@ from humula.payments.service import create_payment, find_repeated_payment, submi
 from humula.payments.transitions import payment_status_changed
 from humula.wallet.errors import TopUpAmountError, WalletCapError
 from humula.wallet.models import TransactionStatus, TransactionType, WalletTransaction
-from humula.wallet.service import get_balance, save_transaction, sum_pending_top_ups
+from humula.wallet.service import get_totals, save_transaction
 
 MIN_TOP_UP_HALALAS = 1_000
 MAX_TOP_UP_HALALAS = 200_000
@@ -58,7 +58,8 @@ def _validate_amount(customer_id: UUID, amount_halalas: int) -> None:
         raise TopUpAmountError(
             minimum=format_amount(MIN_TOP_UP_HALALAS), maximum=format_amount(MAX_TOP_UP_HALALAS)
         )
-    available = WALLET_CAP_HALALAS - get_balance(customer_id) - sum_pending_top_ups(customer_id)
+    totals = get_totals(customer_id)
+    available = WALLET_CAP_HALALAS - totals.balance_halalas - totals.pending_top_up_halalas
     if amount_halalas > available:
         raise WalletCapError(
             cap=format_amount(WALLET_CAP_HALALAS), available=format_amount(max(available, 0))

@@ -5,6 +5,7 @@ from sqlalchemy import update
 
 from humula.audit.service import find_differences
 from humula.core.database import db
+from humula.customers.models import Customer
 from humula.invoices.models import InvoiceCounter
 from humula.orders.delivery import write_off_order
 from humula.orders.models import Order
@@ -102,6 +103,12 @@ def test_balance_that_differs_from_its_transactions_is_reported(customer, top_up
     assert find_differences() == [
         f"Customer {customer.id}: the balance is 20001 halalas, and the transactions sum to 20000"
     ]
+
+
+def test_balance_of_a_deleted_account_is_reported(customer, top_up):
+    corrupt_rows(Customer, auth_user_id=None)
+
+    assert find_differences() == [f"Customer {customer.id} is deleted and is owed 20000 halalas"]
 
 
 def test_credit_that_differs_from_its_charge_is_reported(top_up):

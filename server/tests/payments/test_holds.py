@@ -202,6 +202,13 @@ def test_slow_provider_counts_as_unavailable(provider):
         HttpPaymentGateway(settings).fetch_payment(uuid4())
 
 
+def test_hold_that_awaits_its_release_reads_as_released(client, hold):
+    request_release(hold)
+    db.session.commit()
+
+    assert client.get(f"/payments/{hold.id}").json["status"] == "released"
+
+
 def test_another_customer_cannot_read_a_payment(app, hold):
     other_client = app.test_client().sign_in(create_customer())
 

@@ -83,22 +83,26 @@ interface MethodRowProps extends PaymentMethodListProps {
   hideMark?: boolean;
 }
 
-function MethodRow({
-  paymentMethod: { selection, select },
-  method,
-  hideMark,
-  ...rowProps
-}: MethodRowProps) {
+function MethodRow({ paymentMethod, method, hideMark, ...rowProps }: MethodRowProps) {
+  const { selection, select, cardForm } = paymentMethod;
   const isChecked = selection !== null && isSameMethod(method, selection);
+
+  function selectMethod() {
+    select(method);
+    // The form can open below the visible area, and focus scrolls to it.
+    if (method.type === 'new_card') cardForm.focusNumber();
+  }
+
   return (
     <ListRow
       {...rowProps}
       role="radio"
       aria-checked={isChecked}
       icon={ICONS[method.type]}
-      tone={isChecked ? 'primary' : 'neutral'}
+      // Apple's mark is never tinted.
+      tone={isChecked && method.type !== 'apple_pay' ? 'primary' : 'neutral'}
       trailing={!hideMark && <RadioMark checked={isChecked} />}
-      onPress={() => select(method)}
+      onPress={selectMethod}
     />
   );
 }

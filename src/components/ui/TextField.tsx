@@ -23,6 +23,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   showCounter?: boolean;
   /** For phone numbers, card numbers and amounts, which never mirror. */
   leftToRight?: boolean;
+  /** Large bold text, for the one value that a screen is about. */
+  prominent?: boolean;
   /** The height of a multiline field before it grows. */
   minHeight?: number;
   ref?: Ref<TextInput>;
@@ -39,6 +41,7 @@ export function TextField({
   hint,
   showCounter,
   leftToRight,
+  prominent,
   minHeight = sizes.button - 2,
   ...inputProps
 }: TextFieldProps) {
@@ -69,6 +72,7 @@ export function TextField({
           {...inputProps}
           style={[
             styles.input,
+            prominent && styles.prominent,
             inputProps.multiline && styles.multiline,
             // Unlike Text, TextInput takes a physical alignment.
             { minHeight, textAlign: direction === 'rtl' ? 'right' : 'left' },
@@ -124,6 +128,7 @@ const styles = StyleSheet.create({
     fontSize: typography.body.fontSize,
     color: colors.text,
   },
+  prominent: { fontFamily: typography.headline.fontFamily, fontSize: typography.headline.fontSize },
   multiline: { maxHeight: 160, paddingVertical: spacing.md, textAlignVertical: 'top' },
   counter: { alignSelf: 'flex-end', paddingBottom: spacing.sm },
 });

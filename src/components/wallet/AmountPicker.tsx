@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Chip, Text, TextField } from '@/components/ui';
+import { Card, Chip, Divider, Text, TextField } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';
 import {
@@ -34,6 +34,8 @@ export function AmountPicker({ wallet, text, error, disabled, onChange }: Amount
         })}
         inputMode="decimal"
         selectTextOnFocus
+        prominent
+        minHeight={64}
         leftToRight
         readOnly={disabled}
         trailing={
@@ -54,6 +56,16 @@ export function AmountPicker({ wallet, text, error, disabled, onChange }: Amount
           </View>
         ))}
       </View>
+      <Divider />
+      <View accessible style={styles.balance}>
+        <Text color="textSecondary">{t('wallet.topUp.currentBalance')}</Text>
+        <Text variant="bodyStrong">{formatAmount(wallet.balanceHalalas)}</Text>
+      </View>
+      {wallet.pendingTopUpHalalas > 0 && !disabled && (
+        <Text variant="label" color="warning">
+          {t('wallet.topUp.stillPending', { amount: formatAmount(wallet.pendingTopUpHalalas) })}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -61,4 +73,5 @@ export function AmountPicker({ wallet, text, error, disabled, onChange }: Amount
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   preset: { flexGrow: 1 },
+  balance: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

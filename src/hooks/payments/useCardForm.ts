@@ -66,6 +66,7 @@ export function useCardForm() {
     getError,
     changeField,
     finishField,
+    focusNumber: () => setFocusRequest({ field: 'number' }),
     submit,
   };
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { formatAmount } from '@/features/format/amount';
@@ -31,6 +32,12 @@ export function useTopUp(suggestedHalalas?: number) {
   // The amount of an unfinished top-up already counts towards the cap, so it is not checked again.
   const isRetry = amountHalalas === unfinishedHalalas;
   const amountError = wallet && !isRetry ? findAmountError(amountHalalas, wallet, t) : undefined;
+
+  // Above the keyboard, the message would cover the field that the customer is correcting.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () => setFailure(undefined));
+    return () => subscription.remove();
+  }, []);
 
   function finishTopUp(halalas: number, isRepeated: boolean) {
     haptics.play('success');
