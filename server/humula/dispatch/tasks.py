@@ -4,6 +4,7 @@ from uuid import UUID
 from celery import shared_task
 from sqlalchemy import Select, exists, select
 
+from humula.chat.service import OPEN_DURATION_AFTER_ORDER
 from humula.core.clock import get_current_time
 from humula.core.database import db, run_after_commit
 from humula.core.realtime import DRIVER_NAMESPACE, disconnect_driver, emit_event
@@ -12,7 +13,7 @@ from humula.drivers.models import Driver
 from humula.drivers.positions import find_nearest_available_drivers
 from humula.orders.locking import lock_order
 from humula.orders.models import Order
-from humula.orders.status import DRIVER_ACTIVE_STATUSES, OrderStatus
+from humula.orders.status import OrderStatus
 from humula.orders.transitions import change_status, order_status_changed
 from humula.tracking.models import DriverLocation
 
@@ -66,10 +67,11 @@ def _select_unattended_order_ids() -> Select[UUID]:
 
 
 def _disconnect_unverified_drivers() -> None:
-    statement = (
-        select(Driver.id)
-        .join(Order, Order.driver_id == Driver.id)
-        .where(Order.status.in_(DRIVER_ACTIVE_STATUSES), ~Driver.verified)
+    """Close the sockets that could still receive an order's events or messages."""
+    cutoff = get_current_time() - OPEN_DURATION_AFTER_ORDER
+    has_open_chat = exists().where(
+        Order.driver_id == Driver.id, Order.ended_at.is_(None) | (Order.ended_at > cutoff)
     )
+    statement = select(Driver.id).where(~Driver.verified, has_open_chat)
     for driver_id in db.session.scalars(statement).all():
         disconnect_driver(driver_id)

@@ -1,3 +1,5 @@
+import pytest
+
 from dev.stack.isolation import delete_redis_keys
 from humula.core.database import db
 from humula.dispatch.tasks import release_unreachable_drivers
@@ -62,8 +64,12 @@ def test_unverified_driver_cannot_read_their_order(assigned_order, driver, drive
     assert driver_client.get("/driver/orders/active").status_code == 403
 
 
-def test_unverified_driver_in_transit_loses_their_socket(customer, driver, connect_socket):
-    create_driver_order(customer, driver, OrderStatus.IN_TRANSIT)
+@pytest.mark.parametrize("status", [OrderStatus.IN_TRANSIT, OrderStatus.COMPLETED])
+def test_unverified_driver_with_an_open_chat_loses_their_socket(
+    customer, driver, connect_socket, clock, status
+):
+    ended_at = clock() if status is OrderStatus.COMPLETED else None
+    create_driver_order(customer, driver, status, ended_at=ended_at)
     socket = connect_socket(create_driver_token(driver), "/driver")
     unverify_driver(driver)
 
