@@ -18,7 +18,7 @@ export function TrackingScreen({ route }: ScreenProps<'Tracking'>) {
   const { order, error, reloadOrder, openSheet, setOpenSheet, openChat } = useTracking(orderId);
   const closeSheet = () => setOpenSheet(null);
 
-  if (!order && error) {
+  if (error) {
     return (
       <Screen>
         <ErrorState error={error} onRetry={reloadOrder} />
@@ -40,9 +40,11 @@ export function TrackingScreen({ route }: ScreenProps<'Tracking'>) {
         )}
       </View>
       <TrackingPanel order={order} onChat={openChat} onCancel={() => setOpenSheet('cancel')} />
-      <ShareSheet orderId={orderId} visible={openSheet === 'share'} onClose={closeSheet} />
       {order && (
-        <CancelOrderSheet order={order} visible={openSheet === 'cancel'} onClose={closeSheet} />
+        <>
+          <ShareSheet orderId={orderId} visible={openSheet === 'share'} onClose={closeSheet} />
+          <CancelOrderSheet order={order} visible={openSheet === 'cancel'} onClose={closeSheet} />
+        </>
       )}
     </View>
   );

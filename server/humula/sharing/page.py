@@ -45,7 +45,9 @@ def show_shared_move(token: str) -> Response:
     if order.status not in SHAREABLE_STATUSES:
         is_delivered = order.status in (OrderStatus.DELIVERED, OrderStatus.COMPLETED)
         reason = "delivered" if is_delivered else "ended"
-        return _render_page("ended", HTTPStatus.GONE, language, reason=reason)
+        return _render_page(
+            "ended", HTTPStatus.GONE, language, reason=reason, vehicle_code=order.vehicle_code
+        )
     return _render_page("live", HTTPStatus.OK, language, **_describe_move(order, language))
 
 

@@ -37,8 +37,7 @@ export function TrackingMap({ order }: { order: OrderDetail }) {
           route={route}
           color={isApproaching ? colors.info : colors.primary}
         />
-        {order.status !== 'in_transit' && <Marker kind="pickupStop" position={order.pickup} />}
-        {!isApproaching && <Marker kind="dropoffStop" position={order.dropoff} />}
+        <Marker key={nextStop} kind={`${nextStop}Stop`} position={order[nextStop]} />
       </Canvas>
       <IconButton
         icon="scan-outline"

@@ -7,7 +7,7 @@ import { useGetActiveOrderQuery, useGetOrderQuery } from '@/store/api/ordersApi'
 export function useTracking(orderId: string) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { currentData, error, refetch } = useGetOrderQuery({ orderId });
+  const { currentData, error, isFetching, refetch } = useGetOrderQuery({ orderId });
   // The active order is cached on the device, so the screen also opens offline.
   const activeOrder = useGetActiveOrderQuery().data?.order;
   const order = currentData ?? (activeOrder?.id === orderId ? activeOrder : undefined);
@@ -23,7 +23,7 @@ export function useTracking(orderId: string) {
 
   return {
     order: screenName === 'Tracking' ? order : undefined,
-    error,
+    error: order || isFetching ? undefined : error,
     reloadOrder: () => void refetch(),
     openSheet,
     setOpenSheet,
