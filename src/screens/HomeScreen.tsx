@@ -27,12 +27,6 @@ export function HomeScreen() {
             {home.greeting}
           </Text>
           <PickupButton onPress={home.startBooking} />
-          <SavedPlaceChips
-            places={home.savedPlaces}
-            onSelect={home.startFrom}
-            onAdd={home.addPlace}
-            onShowAll={home.openSavedPlaces}
-          />
           {activeOrder && (
             <ActiveOrderCard
               order={activeOrder}
@@ -40,6 +34,12 @@ export function HomeScreen() {
               onPay={() => home.payOrder(activeOrder)}
             />
           )}
+          <SavedPlaceChips
+            places={home.savedPlaces}
+            onSelect={home.startFrom}
+            onAdd={home.addPlace}
+            onShowAll={home.openSavedPlaces}
+          />
           {error && (
             <Notice
               message={getErrorMessage(error, t)}

@@ -43,7 +43,7 @@ export function LocationPickerScreen(props: ScreenProps<'LocationPicker'>) {
             <Chip
               floating
               singleLine
-              icon="pencil"
+              icon="create-outline"
               label={t(`places.picker.otherStop.${otherStop}`, { label: otherPlace.label })}
               onPress={picker.editOtherStop}
             />

@@ -14,6 +14,7 @@ from dev.stack.clock import SharedClock
 from dev.stack.console import controls, page, routing, sms, streets
 from dev.stack.console.context import ConsoleContext
 from dev.stack.environment import Stack
+from dev.stack.map_extract import get_extract_path
 from dev.stack.supervisor import Supervisor
 
 BLUEPRINTS = (
@@ -32,6 +33,8 @@ def serve_console(server_app: Flask, stack: Stack, supervisor: Supervisor) -> It
     console.extensions["console"] = ConsoleContext(server_app, stack, supervisor, clock)
     for blueprint in BLUEPRINTS:
         console.register_blueprint(blueprint)
+    # Reading takes a second or more, during which the first map would be blank.
+    streets.read_preview_map(get_extract_path(stack))
     # The browser preview reads the streets of its map from the console.
     CORS(console, resources=["/map/.*"])
 

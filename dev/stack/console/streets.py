@@ -50,7 +50,7 @@ class PreviewMap(NamedTuple):
 @blueprint.get("/map/streets")
 @blueprint.input(StreetsQuery, location="query", arg_name="query")
 def get_streets(query: StreetsQuery) -> dict[str, list[dict[str, object]]]:
-    preview_map = _read_map(get_extract_path(get_context().stack))
+    preview_map = read_preview_map(get_extract_path(get_context().stack))
     box = Bounds(*query.bbox)
     streets: list[dict[str, object]] = []
     for level in preview_map.street_levels:
@@ -68,7 +68,7 @@ def _select_visible(drawings: list[Drawing], box: Bounds) -> list[dict[str, obje
 
 
 @cache
-def _read_map(path: Path) -> PreviewMap:
+def read_preview_map(path: Path) -> PreviewMap:
     preview_map = PreviewMap([[] for _ in DETAIL_LEVELS], [], [])
     is_drawn = osmium.filter.KeyFilter("highway", "place")
     for entity in osmium.FileProcessor(path).with_locations().with_filter(is_drawn):

@@ -73,3 +73,12 @@ def test_link_without_a_location_is_reported(client, link):
 @pytest.mark.usefixtures("small_map")
 def test_search_names_the_pasted_point(search):
     assert search("geo:24.7113,46.6744") == ["Kingdom Centre, Al Olaya, Riyadh"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    ["https://maps.google.com/?q=%00%ff", "geo:999,999", "999°N 999°E", "ﷺ" * 1000, "/1,1" * 250],
+    ids=["nul", "geo out of range", "angles out of range", "expanding ligature", "many pairs"],
+)
+def test_malformed_location_finds_nothing(search, text):
+    assert search(text) == []

@@ -10,6 +10,8 @@ import { useDeviceLocation } from '@/hooks/places/useDeviceLocation';
 import { useServices } from '@/services/context';
 
 const HEIGHT_FRACTION = 0.36;
+/** On a short screen the map yields this much to the panel. */
+const MIN_PANEL_HEIGHT = 420;
 
 export function HomeMap() {
   const { t } = useTranslation();
@@ -26,7 +28,11 @@ export function HomeMap() {
   }
 
   return (
-    <View style={{ height: height * HEIGHT_FRACTION + PANEL_OVERLAP }}>
+    <View
+      style={{
+        height: Math.min(height * HEIGHT_FRACTION, height - MIN_PANEL_HEIGHT) + PANEL_OVERLAP,
+      }}
+    >
       <Canvas
         focus={[center]}
         // Rounded to about 100 m, so that the noise of a new reading does not move the camera.

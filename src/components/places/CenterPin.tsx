@@ -78,8 +78,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   problem: {
-    width: 300,
-    maxWidth: '92%',
+    width: '92%',
+    maxWidth: 400,
     marginBottom: spacing.xs,
     borderRadius: radii.input,
     boxShadow: shadows.floating,

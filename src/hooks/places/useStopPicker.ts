@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { RIYADH_CENTER } from '@/features/map/coordinates';
 import {
@@ -47,6 +48,7 @@ export function useStopPicker({ navigation, route }: ScreenProps<'LocationPicker
   }
 
   function confirm() {
+    Keyboard.dismiss();
     savePinAs(stop);
     if (isEditing) discardGuard.leave();
     else if (isFirstStep) navigation.navigate('LocationPicker', { stop: 'dropoff' });

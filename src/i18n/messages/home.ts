@@ -26,7 +26,7 @@ export const home = defineMessages(
     bookAgain: 'Book again',
     welcome: {
       title: 'From one sofa to a whole home',
-      message: 'Choose two points and see the full price before you confirm.',
+      message: 'See the full price before you confirm.',
     },
   },
   {
@@ -54,7 +54,7 @@ export const home = defineMessages(
     bookAgain: 'احجز مرة أخرى',
     welcome: {
       title: 'من كنبة واحدة إلى بيت كامل',
-      message: 'حدّد الموقعين واعرف السعر كاملًا قبل التأكيد.',
+      message: 'اعرف السعر كاملًا قبل التأكيد.',
     },
   },
 );

@@ -16,7 +16,7 @@ export function buildMatch(name, { lat, lng }) {
 
 export const buildResults = (...items) => ({ items, linkUnresolved: false });
 
-export function reverseGeocode({ query }) {
+function reverseGeocode({ query }) {
   const [lat, lng] = query.coordinates.split(',').map(Number);
   return buildMatch(lat === PICKUP.lat ? 'Al Olaya' : 'Al Wurud', { lat, lng });
 }

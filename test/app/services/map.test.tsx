@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
 
 import { nativeMap } from '@/services/native/map';
 
@@ -8,7 +9,14 @@ jest.mock('react-native-maps', () => {
   const { useImperativeHandle } = require('react');
   const { View } = require('react-native');
   function MapView({ ref, ...props }) {
-    useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
+    useImperativeHandle(ref, () => ({
+      animateToRegion: mockAnimateToRegion,
+      animateCamera: jest.fn(),
+      // A map on which one point is one degree, with north up.
+      getCamera: async () => ({ center: { latitude: 24, longitude: 46 } }),
+      pointForCoordinate: async ({ latitude, longitude }) => ({ x: longitude, y: 90 - latitude }),
+      coordinateForPoint: async ({ x, y }) => ({ latitude: 90 - y, longitude: x }),
+    }));
     return <View testID="native-map" {...props} />;
   }
   return { __esModule: true, default: MapView, PROVIDER_GOOGLE: 'google' };
@@ -68,4 +76,14 @@ test.each([
   fireMapEvent('regionChangeComplete', REGION, { isGesture });
 
   expect(onPanEnd.mock.calls).toEqual(expectedCalls);
+});
+
+test('panning by an offset reports the point at that offset', async () => {
+  const map = createRef();
+  const onPanEnd = jest.fn();
+  render(<Canvas ref={map} focus={[OLAYA]} onPanEnd={onPanEnd} />);
+
+  await map.current.panBy({ x: 2, y: 1 });
+
+  expect(onPanEnd).toHaveBeenCalledWith({ lat: 23, lng: 48 });
 });
