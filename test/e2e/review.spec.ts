@@ -4,7 +4,12 @@ import { formatAmount } from '@/features/format/amount';
 import type { OrderPage } from '@/store/api/generated';
 
 import { describeInBothLanguages, expect, test } from './support/fixtures';
-import { answerApplePaySheet, answerThreeDSecure, enterCard, submitTopUp } from './support/payments';
+import {
+  answerApplePaySheet,
+  answerThreeDSecure,
+  enterCard,
+  submitTopUp,
+} from './support/payments';
 import { getButton } from './support/places';
 import {
   chooseStops,
@@ -16,7 +21,8 @@ import {
 import { TEST_CARDS } from './support/sampleData';
 import type { Server } from './support/Server';
 
-const getVisibleText = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
+const getVisibleText = (page: Page, text: string | RegExp) =>
+  page.getByText(text).filter({ visible: true });
 
 async function countHolds(server: Server) {
   const { items } = await server.payments.get<{ items: { status: string }[] }>('/payments');
@@ -132,7 +138,9 @@ test('killing the app during 3-D Secure ends in one order and one hold', async (
   await app.restart();
   await getButton(page, t('home.whereToPickUp')).click();
   await getButton(page, t('common.continue')).click();
-  await expect(page.getByRole('heading', { name: t('places.picker.titles.dropoff') })).toBeVisible();
+  await expect(
+    page.getByRole('heading', { name: t('places.picker.titles.dropoff') }),
+  ).toBeVisible();
   await getButton(page, t('common.continue')).click();
   await continueToReview(page, t);
   await payByCard();

@@ -24,13 +24,19 @@ const PAYMENT_METHODS: Record<PaymentSelection['type'], PaymentMethod> = {
 };
 
 export function buildOrderRequest(
-  { deliveryCodeEnabled, ...details }: CompleteDraft,
+  draft: CompleteDraft,
   selection: PaymentSelection,
   expectedTotalHalalas: number,
 ): OrderRequest {
   return {
-    ...details,
-    deliveryCodeRequired: deliveryCodeEnabled,
+    pickup: draft.pickup,
+    dropoff: draft.dropoff,
+    vehicleCode: draft.vehicleCode,
+    loaderCount: draft.loaderCount,
+    itemCounts: draft.itemCounts,
+    itemDescription: draft.itemDescription,
+    photoIds: draft.photoIds,
+    deliveryCodeRequired: draft.deliveryCodeEnabled,
     paymentMethod: PAYMENT_METHODS[selection.type],
     expectedTotalHalalas,
   };
