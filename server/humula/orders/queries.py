@@ -4,7 +4,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import bindparam, select
-from sqlalchemy.orm import defer, joinedload
+from sqlalchemy.orm import joinedload, load_only
 
 from humula.core.clock import get_current_time
 from humula.core.database import db
@@ -35,15 +35,22 @@ _ORDER_BY_ID = _CUSTOMER_ORDERS.where(Order.id == bindparam("order_id"))
 _ACTIVE_ORDER = _CUSTOMER_ORDERS.where(
     Order.status.in_(bindparam("statuses", CUSTOMER_ACTIVE_STATUSES, literal_execute=True))
 )
+# More than half of the columns, among them the long polyline, serve only the detail.
+_SUMMARY_COLUMNS = [
+    getattr(Order, column.name)
+    for column in Order.__table__.columns
+    if column.name in OrderSummary.model_fields or column.name.startswith(("pickup_", "dropoff_"))
+]
+_SUMMARIES = (
+    select(Order)
+    .where(Order.status.not_in(INTERNAL_STATUSES))
+    .options(load_only(*_SUMMARY_COLUMNS), joinedload(Order.rating))
+)
 
 
 def list_orders(customer_id: UUID, query: PageQuery) -> OrderPage:
     """List newest first. No order is created while one is active, so that one comes first."""
-    statement = (
-        select(Order)
-        .where(Order.customer_id == customer_id, Order.status.not_in(INTERNAL_STATUSES))
-        .options(defer(Order.polyline), joinedload(Order.rating))
-    )
+    statement = _SUMMARIES.where(Order.customer_id == customer_id)
     orders, next_cursor = fetch_page(statement, Order.created_at, Order.id, query)
     return OrderPage(items=list(map(OrderSummary.model_validate, orders)), next_cursor=next_cursor)
 

@@ -5,7 +5,7 @@ from typing import IO
 from uuid import UUID
 
 from flask import Response, send_file
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 
 from humula.core.clock import get_current_time
 from humula.core.database import db
@@ -18,6 +18,15 @@ from humula.photos.storage import build_photo_path, write_photo_file
 MAX_UPLOADS_PER_WINDOW = 30
 UPLOAD_WINDOW = timedelta(hours=1)
 CACHE_DURATION = timedelta(days=1)
+
+_PHOTO_IDS = (
+    select(PhotoAttachment.photo_id)
+    .where(
+        PhotoAttachment.order_id == bindparam("order_id"),
+        PhotoAttachment.report_id.is_not_distinct_from(bindparam("report_id")),
+    )
+    .order_by(PhotoAttachment.position)
+)
 
 
 def save_photo(customer_id: UUID, stream: IO[bytes]) -> Photo:
@@ -59,12 +68,7 @@ def detach_photos(order_id: UUID) -> None:
 
 def list_photo_ids(order_id: UUID, report_id: UUID | None = None) -> list[UUID]:
     """List the order's item photos or, with `report_id`, the photos of that report."""
-    statement = (
-        select(PhotoAttachment.photo_id)
-        .where(PhotoAttachment.order_id == order_id, PhotoAttachment.report_id == report_id)
-        .order_by(PhotoAttachment.position)
-    )
-    return list(db.session.scalars(statement))
+    return list(db.session.scalars(_PHOTO_IDS, {"order_id": order_id, "report_id": report_id}))
 
 
 def get_customer_photo(customer_id: UUID, photo_id: UUID) -> Photo:
