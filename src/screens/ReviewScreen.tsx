@@ -2,16 +2,22 @@ import { useTranslation } from 'react-i18next';
 
 import { CheckoutSkeleton } from '@/components/review/CheckoutSkeleton';
 import { ReviewForm } from '@/components/review/ReviewForm';
-import { EmptyState, ErrorState, Screen } from '@/components/ui';
+import { Button, EmptyState, ErrorState, Screen } from '@/components/ui';
+import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { type ReviewState, useReview } from '@/hooks/orders/useReview';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ReviewScreen(props: ScreenProps<'Review'>) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const review = useReview(props);
   if (review.booking) return <ReviewForm booking={review.booking} review={review} />;
   return (
-    <Screen title={t('review.title')}>
+    <Screen
+      title={t('review.title')}
+      footer={<Button disabled label={t('review.confirmUnpriced')} onPress={review.refetch} />}
+      footerNote={isOnline ? undefined : t('common.offlineReason')}
+    >
       <MissingBooking review={review} />
     </Screen>
   );

@@ -40,5 +40,5 @@ export function SearchingScreen(props: ScreenProps<'Searching'>) {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   panel: { flexShrink: 1 },
-  content: { gap: spacing.md, paddingHorizontal: spacing.gutter },
+  content: { gap: spacing.md, paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
 });

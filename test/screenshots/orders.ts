@@ -15,10 +15,10 @@ describeInBothLanguages((language) => {
     await openReview(page, t, language);
     await capture('review');
 
+    await page.getByRole('switch', { name: t('review.deliveryCode') }).click();
     await enterCard(page, t, TEST_CARDS.insufficientFunds);
     await getConfirmButton(page, t).click();
     await expect(page.getByRole('alert')).toBeVisible();
-    await page.getByRole('switch', { name: t('review.deliveryCode') }).click();
     await capture('review-declined');
 
     await page.route(`${server.urls.api}/orders`, () => {});
@@ -54,6 +54,32 @@ describeInBothLanguages((language) => {
     await expect(getButton(page, t('review.viewOrder'))).toBeVisible();
     await app.goOffline();
     await capture('review-active-order-offline');
+  });
+
+  test('review without a price', async ({ app, page, customer, server, t, capture }) => {
+    const { id, route: orderRoute } = await customer.createOrder({ status: 'completed' });
+    const quotesUrl = `${server.urls.api}/quotes`;
+    const bookAgain = async () => {
+      await app.open('/orders', customer);
+      await getButton(page, t('history.bookAgain')).click();
+    };
+    await customer.api.put(`/orders/${id}/rating`, { stars: 5 });
+
+    await page.route(quotesUrl, () => {});
+    await bookAgain();
+    await expect(getButton(page, t('review.confirmUnpriced'))).toBeVisible();
+    await capture('review-loading');
+
+    await page.route(quotesUrl, (route) => route.fulfill({ status: 502, headers: CORS_HEADERS }));
+    await bookAgain();
+    await expect(page.getByText(t('common.errors.title'))).toBeVisible();
+    await capture('review-error');
+
+    const json = { ...orderRoute, vehicles: [] };
+    await page.route(quotesUrl, (route) => route.fulfill({ json, headers: CORS_HEADERS }));
+    await getButton(page, t('common.retry')).click();
+    await expect(page.getByText(t('review.vehicleUnavailable'))).toBeVisible();
+    await capture('review-vehicle-unavailable');
   });
 
   test('searching and cancelling', async ({ app, page, customer, drivers, clock, t, capture }) => {

@@ -38,6 +38,11 @@ export function AmountRow(props: { label: string; halalas: number; isTotal?: boo
 const styles = StyleSheet.create({
   breakdown: { gap: spacing.md },
   lines: { gap: 2 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
-  label: { flexGrow: 1, flexBasis: 100 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: spacing.md,
+  },
+  label: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,13 +1,15 @@
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
 import { PaymentMethodList } from '@/components/payments/PaymentMethodList';
-import { Button, Notice, Screen } from '@/components/ui';
+import { Button, Card, IconButton, Notice, Screen, SwitchRow } from '@/components/ui';
 import { formatAmount } from '@/features/format/amount';
+import { formatCardLabel } from '@/features/payments/cardLabel';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { type Booking, useConfirmation } from '@/hooks/orders/useConfirmation';
 import type { ReviewState } from '@/hooks/orders/useReview';
+import type { PaymentMethodState } from '@/hooks/payments/usePaymentMethod';
 
-import { OptionsCard } from './OptionsCard';
 import { TripCard } from './TripCard';
 
 export function ReviewForm({ booking, review }: { booking: Booking; review: ReviewState }) {
@@ -19,11 +21,7 @@ export function ReviewForm({ booking, review }: { booking: Booking; review: Revi
   // While paying, the active order can be the one that is being confirmed.
   const isBlocked = review.hasActiveOrder && !isPaying;
 
-  function getFooterNote() {
-    if (!isOnline) return t('common.offlineReason');
-    if (isBlocked || failure || !paymentMethod.selection) return undefined;
-    return t(paymentMethod.selection.type === 'wallet' ? 'review.walletNote' : 'review.holdNote');
-  }
+  const paymentNote = isBlocked ? undefined : describePayment(paymentMethod, t);
 
   const footer = (
     <>
@@ -45,15 +43,42 @@ export function ReviewForm({ booking, review }: { booking: Booking; review: Revi
   );
 
   return (
-    <Screen title={t('review.title')} footer={footer} footerNote={getFooterNote()}>
+    <Screen
+      title={t('review.title')}
+      headerAction={
+        <IconButton
+          icon="create-outline"
+          label={t('review.editVehicle')}
+          disabled={isPaying}
+          onPress={review.editVehicle}
+        />
+      }
+      footer={footer}
+      footerNote={isOnline ? paymentNote : t('common.offlineReason')}
+    >
       <TripCard {...draft} {...trip} />
+      <Card variant="list">
+        <SwitchRow
+          icon="keypad-outline"
+          title={t('review.deliveryCode')}
+          subtitle={t('review.deliveryCodeHint')}
+          value={draft.deliveryCodeEnabled}
+          disabled={isPaying}
+          onChange={review.setDeliveryCodeEnabled}
+        />
+      </Card>
       <PaymentMethodList paymentMethod={paymentMethod} disabled={isPaying} />
-      <OptionsCard
-        draft={draft}
-        disabled={isPaying}
-        onDeliveryCodeChange={review.setDeliveryCodeEnabled}
-        onEditVehicle={review.editVehicle}
-      />
     </Screen>
   );
+}
+
+/** Names the selected method beside Confirm, since the list can be scrolled out of view. */
+function describePayment({ selection, cards }: PaymentMethodState, t: TFunction) {
+  if (!selection) return undefined;
+  if (selection.type === 'wallet') return t('review.walletNote');
+  const card = selection.type === 'saved_card' && cards.find(({ id }) => id === selection.cardId);
+  const otherMethod = t(selection.type === 'apple_pay' ? 'payments.applePay' : 'payments.newCard');
+  return t('review.holdNote', {
+    method: card ? formatCardLabel(card.brand, card.last4) : otherMethod,
+  });
 }

@@ -1,7 +1,9 @@
+import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton, PANEL_OVERLAP } from '@/components/ui';
+import { MARKER_IMAGES, MARKER_SIZE } from '@/constants/markers';
 import { colors, spacing } from '@/constants/theme';
 import type { Coordinates } from '@/features/map/coordinates';
 import { useServices } from '@/services/context';
@@ -15,17 +17,21 @@ interface SearchMapProps {
 }
 
 export function SearchMap({ pickup, isSearching }: SearchMapProps) {
-  const { Canvas, Marker } = useServices().map;
+  const { Canvas } = useServices().map;
   const { top } = useSafeAreaInsets();
   const insets = { top, bottom: PANEL_OVERLAP };
   return (
     <View style={styles.map}>
       {pickup && (
-        <Canvas focus={[pickup]} insets={insets} interactive={false}>
-          <Marker kind="pickupStop" position={pickup} />
-        </Canvas>
+        <>
+          <Canvas focus={[pickup]} insets={insets} interactive={false} />
+          {/* The map cannot move, so the marker can be a view, which the rings do not tint. */}
+          <View style={[styles.overlay, insets]}>
+            {isSearching && <SearchRings />}
+            <Image source={MARKER_IMAGES.pickupStop} alt="" style={styles.marker} />
+          </View>
+        </>
       )}
-      <View style={[styles.overlay, insets]}>{isSearching && <SearchRings />}</View>
       <View style={[styles.backButton, { top: top + spacing.sm }]}>
         <BackButton floating />
       </View>
@@ -35,6 +41,14 @@ export function SearchMap({ pickup, isSearching }: SearchMapProps) {
 
 const styles = StyleSheet.create({
   map: { flex: 1, minHeight: 150, overflow: 'hidden', backgroundColor: colors.muted },
-  overlay: { position: 'absolute', start: 0, end: 0, pointerEvents: 'none' },
+  overlay: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
+  marker: { width: MARKER_SIZE, height: MARKER_SIZE },
   backButton: { position: 'absolute', start: spacing.gutter },
 });

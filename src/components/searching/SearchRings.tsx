@@ -42,7 +42,7 @@ function Ring({ phase, progress }: { phase: number; progress: SharedValue<number
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  container: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   ring: {
     position: 'absolute',
     width: RING_DIAMETER,

@@ -11,8 +11,8 @@ export const cancellation = defineMessages(
     cardRelease: 'Back to your card',
     reasonLabel: 'Reason (optional)',
     reasons: {
-      plansChanged: 'My plans changed',
-      longWait: 'The wait is too long',
+      plansChanged: 'Plans changed',
+      longWait: 'Long wait',
       wrongDetails: 'Wrong details',
       other: 'Other',
     },

@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const payOrder = defineMessages(
   {
     title: 'Pay another way',
-    refused: 'Your move is delivered, but we could not charge {{card}}. Nothing was taken from it.',
+    refused: 'Your items arrived, but we could not charge {{card}}. Nothing was taken.',
     pay: 'Pay {{amount}}',
   },
   {

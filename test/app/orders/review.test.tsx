@@ -5,7 +5,7 @@ import { formatAmount } from '@/features/format/amount';
 
 import { buildPayment, PAYMENT_ROUTES, WALLET } from '../payments/support';
 import { pressControl } from '../support/controls';
-import { buildRefusal } from '../support/fakeServer';
+import { buildRefusal, failConnection } from '../support/fakeServer';
 import { buildOrder } from '../support/orders';
 import { DROPOFF, PICKUP, QUOTE } from '../support/quotes';
 import { advanceTime, getCurrentScreenName, renderScreen } from '../support/renderApp';
@@ -177,6 +177,18 @@ test('an order from another phone is reported when the server refuses', async ()
   expect(await readStoredPickup()).toEqual(PICKUP);
 });
 
+test('the note beside Confirm names the selected card', async () => {
+  await renderReview();
+
+  expect(screen.getByText(/mada.*1010.* held now/)).toBeOnTheScreen();
+});
+
+test('Confirm is disabled while there is no price', async () => {
+  await renderReview({ routes: { 'POST /quotes': failConnection } });
+
+  expect(getConfirmButton()).toBeDisabled();
+});
+
 test('Confirm is disabled while offline', async () => {
   const { services } = await renderReview();
 
@@ -188,7 +200,7 @@ test('Confirm is disabled while offline', async () => {
 test('an estimated route is labelled', async () => {
   await renderReview({ routes: { 'POST /quotes': { ...QUOTE, estimated: true } } });
 
-  expect(screen.getByText('Estimated distance')).toBeOnTheScreen();
+  expect(screen.getByText(/the distance is estimated/)).toBeOnTheScreen();
 });
 
 test('a vehicle that is no longer offered leads to Vehicle choice', async () => {
