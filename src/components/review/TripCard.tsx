@@ -30,7 +30,7 @@ export function TripCard({ pickup, dropoff, ...move }: TripCardProps) {
         />
       </View>
       <RouteStops pickup={pickup} dropoff={dropoff} />
-      {estimated && <Notice tone="warning" message={t('review.estimated')} />}
+      {estimated && <Notice tone="info" message={t('review.estimated')} />}
       <Divider />
       <PriceBreakdown {...move} />
     </Card>
