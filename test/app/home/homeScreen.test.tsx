@@ -16,6 +16,7 @@ const ORDER = {
   pickup: PICKUP,
   dropoff: DROPOFF,
   totalHalalas: 13_225,
+  ratingPrompted: true,
   createdAt: '2027-01-03T09:00:00Z',
 };
 const ASSIGNED_ORDER = {
