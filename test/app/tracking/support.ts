@@ -5,7 +5,7 @@ import { renderScreen } from '../support/renderApp';
 
 export const ORDER_PATH = '/orders/order-1';
 
-export const DRIVER = {
+const DRIVER = {
   id: 'driver-1',
   fullName: 'Khalid Al-Harbi',
   photoUrl: null,
