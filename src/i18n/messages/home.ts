@@ -39,7 +39,8 @@ export const home = defineMessages(
     recenter: 'اعرض موقعي',
     statuses: {
       searching: 'نبحث لك عن سائق',
-      assigned: '{{name}} في الطريق إليك',
+      // The mark keeps the sentence right to left when the name is in Latin letters.
+      assigned: '\u200f{{name}} في الطريق إليك',
       arrived_pickup: 'وصل {{name}}',
       loading: 'جارٍ تحميل أغراضك',
       in_transit: 'أغراضك في الطريق',

@@ -60,6 +60,7 @@ async function showNotification({ id, title, body, channel, target }: LocalNotif
 export function createNotifeeService(): NotificationService {
   let pressListener: ((target: NotificationTarget) => void) | undefined;
   let pendingTarget: NotificationTarget | undefined;
+  let wasLaunchRead = false;
 
   function reportPress(target: NotificationTarget | undefined) {
     if (!target) return;
@@ -71,11 +72,15 @@ export function createNotifeeService(): NotificationService {
     if (type === EventType.PRESS) reportPress(readTarget(detail.notification));
   }
 
+  /** Android reads it from the current activity, which may not exist while the module loads. */
+  async function reportLaunchPress() {
+    if (wasLaunchRead) return;
+    wasLaunchRead = true;
+    reportPress(readTarget((await notifee.getInitialNotification())?.notification));
+  }
+
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
-  void notifee
-    .getInitialNotification()
-    .then((launch) => reportPress(readTarget(launch?.notification)));
 
   return {
     isPermitted: async () => isAuthorized(await notifee.getNotificationSettings()),
@@ -86,6 +91,7 @@ export function createNotifeeService(): NotificationService {
     onPress(listener) {
       pressListener = listener;
       reportPress(pendingTarget);
+      void reportLaunchPress();
       return () => (pressListener = undefined);
     },
   };

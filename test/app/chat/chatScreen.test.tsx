@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { navigationRef } from '@/navigation/navigationRef';
 
+import { pressControl } from '../support/controls';
 import { buildRefusal, failConnection } from '../support/fakeServer';
 import { createFakeServices } from '../support/fakeServices';
 import { advanceTime, renderScreen } from '../support/renderApp';
@@ -26,14 +27,9 @@ const typeMessage = (text) => fireEvent.changeText(screen.getByLabelText('Messag
 const listRequests = (socket, eventName) =>
   socket.request.mock.calls.filter(([name]) => name === eventName).map(([, payload]) => payload);
 
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(50);
-}
-
 async function sendMessage(text) {
   typeMessage(text);
-  await pressButton('Send');
+  await pressControl('Send');
 }
 
 async function openChatWithRefusedMessage() {
@@ -87,7 +83,7 @@ describe('sending', () => {
   test('a refused message can be sent again', async () => {
     await openChatWithRefusedMessage();
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByLabelText(/^You: Third floor/).props['aria-label']).toMatch(/, Sent$/);
   });
@@ -107,7 +103,7 @@ describe('sending', () => {
     const { socket } = await openChat({ status: 'arrived_pickup' });
     socket.request.mockImplementation(storeMessage);
 
-    await pressButton('Coming down');
+    await pressControl('Coming down');
 
     expect(listRequests(socket, 'chat:send')).toMatchObject([{ body: 'Coming down' }]);
   });
@@ -115,7 +111,7 @@ describe('sending', () => {
   test('a draft is kept when the customer leaves the screen', async () => {
     await openChat();
     typeMessage('Gate');
-    await pressButton('Back');
+    await pressControl('Back');
 
     await act(async () => navigationRef.navigate('Chat', { orderId: ORDER_ID }));
 
@@ -138,7 +134,7 @@ describe('offline', () => {
     await network.setConnected(false);
     for (const text of ['First', 'Second']) {
       typeMessage(text);
-      await pressButton('Send when online');
+      await pressControl('Send when online');
     }
     screen.unmount();
 
@@ -213,7 +209,7 @@ describe('receiving', () => {
     const { server } = await openChat({ page: buildRefusal(503, 'service_unavailable') });
     server.setReply(MESSAGES_ROUTE, buildPage([buildMessage('On my way')]));
 
-    await pressButton('Try again');
+    await pressControl('Try again');
 
     expect(screen.getByText('On my way')).toBeOnTheScreen();
   });

@@ -3,6 +3,7 @@ import { AccessibilityInfo, AppState } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { buildMessage, buildPage, MESSAGES_ROUTE, ORDER_ID } from '../chat/fixtures';
+import { pressControl, pressLastControl } from '../support/controls';
 import { PROFILE } from '../support/fakeServer';
 import { createFakeServices } from '../support/fakeServices';
 import { advanceTime, getCurrentScreenName, renderApp, renderScreen } from '../support/renderApp';
@@ -145,6 +146,16 @@ test('a status change is acknowledged, so that no SMS follows', async () => {
   await socket.receiveEvent('order:status', ARRIVAL);
 
   expect(socket.request).toHaveBeenCalledWith('order:received', { orderId: ORDER_ID, version: 3 });
+});
+
+test('signing out dismisses the notifications', async () => {
+  const { notifications } = await launchApp();
+  await pressControl('Account', 'tab');
+
+  await pressControl('Sign out');
+  await pressLastControl('Sign out');
+
+  expect(notifications.dismissAll).toHaveBeenCalled();
 });
 
 test('an unchanged permission is reported once', async () => {

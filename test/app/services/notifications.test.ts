@@ -67,12 +67,20 @@ test('a dismissal is not a press', async () => {
   expect(listener).not.toHaveBeenCalled();
 });
 
-test('the press that launched the app reaches only the first listener', async () => {
-  notifee.getInitialNotification.mockResolvedValueOnce({ notification: { data: TARGET } });
+test('a press from before any listener reaches only the first one', async () => {
   const service = createNotifeeService();
-  await jest.advanceTimersByTimeAsync(0);
+  await emitEvent(notifee.onBackgroundEvent, EventType.PRESS);
 
   const listeners = [listenForPresses(service), listenForPresses(service)];
 
   expect(listeners.map((listener) => listener.mock.calls)).toEqual([[[TARGET]], []]);
+});
+
+test('the press that launched the app is reported', async () => {
+  notifee.getInitialNotification.mockResolvedValueOnce({ notification: { data: TARGET } });
+
+  const listener = listenForPresses(createNotifeeService());
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listener.mock.calls).toEqual([[TARGET]]);
 });
