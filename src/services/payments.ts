@@ -18,7 +18,7 @@ export interface ApplePayRequest {
   amountHalalas: number;
 }
 
-export interface ApplePayAuthorization {
+interface ApplePayAuthorization {
   /** Apple's encrypted `paymentData`, as JSON. */
   paymentData: string;
   /** Shows the result on the sheet and closes it. */

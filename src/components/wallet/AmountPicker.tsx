@@ -73,5 +73,10 @@ export function AmountPicker({ wallet, text, error, disabled, onChange }: Amount
 const styles = StyleSheet.create({
   presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   preset: { flexGrow: 1 },
-  balance: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  balance: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

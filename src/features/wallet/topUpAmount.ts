@@ -25,7 +25,7 @@ export function formatAmountInput(halalas: number): string {
 }
 
 /** The cap counts pending top-ups. */
-export function calculateRemainingCapacity(wallet: WalletSummary): number {
+function calculateRemainingCapacity(wallet: WalletSummary): number {
   return Math.max(0, wallet.capHalalas - wallet.balanceHalalas - wallet.pendingTopUpHalalas);
 }
 
