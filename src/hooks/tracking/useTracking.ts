@@ -1,12 +1,11 @@
-import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
 
 import { getOrderScreen } from '@/features/orders/status';
 import { useGetActiveOrderQuery, useGetOrderQuery } from '@/store/api/ordersApi';
 
 export function useTracking(orderId: string) {
   const navigation = useNavigation();
-  const isFocused = useIsFocused();
   const { currentData, error, isFetching, refetch } = useGetOrderQuery({ orderId });
   // The active order is cached on the device, so the screen also opens offline.
   const activeOrder = useGetActiveOrderQuery().data?.order;
@@ -14,12 +13,13 @@ export function useTracking(orderId: string) {
   const [openSheet, setOpenSheet] = useState<'cancel' | 'share' | null>(null);
 
   const screenName = order ? getOrderScreen(order.status) : 'Tracking';
-  useEffect(() => {
-    // `replace` acts on the top screen, which may be the chat.
-    if (isFocused && screenName !== 'Tracking') {
+  // `replace` acts on the top screen, which may be Chat, or Rate opened by this same render.
+  useFocusEffect(
+    useCallback(() => {
+      if (screenName === 'Tracking') return;
       navigation.dispatch(StackActions.replace(screenName, { orderId }));
-    }
-  }, [isFocused, navigation, orderId, screenName]);
+    }, [navigation, orderId, screenName]),
+  );
 
   return {
     order: screenName === 'Tracking' ? order : undefined,
