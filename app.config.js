@@ -4,7 +4,7 @@ module.exports = ({ config }) => ({
   ios: {
     ...config.ios,
     entitlements: {
-      ...config.ios.entitlements,
+      ...config.ios?.entitlements,
       ...(process.env.APPLE_PAY_MERCHANT_ID && {
         'com.apple.developer.in-app-payments': [process.env.APPLE_PAY_MERCHANT_ID],
       }),

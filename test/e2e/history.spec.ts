@@ -82,7 +82,9 @@ test('a damage report shows the answer of operations', async ({ app, page, custo
   await page.getByRole('button', { name: 'Send report' }).click();
   await expect(page.getByText('In review')).toBeVisible();
 
-  const { items } = await customer.api.get(`/orders/${order.id}/reports`);
+  const { items } = await customer.api.get<{ items: [{ id: string }] }>(
+    `/orders/${order.id}/reports`,
+  );
   await server.runCommand('reports', 'resolve', items[0].id, '--resolution', 'We will repair it.');
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Get help with this order' }).click();

@@ -102,7 +102,7 @@ describeInBothLanguages((language) => {
 
   test('help', async ({ app, page, customer, server, t, capture }) => {
     const order = await createPastOrder(customer);
-    const { id } = await customer.api.post(`/orders/${order.id}/reports`, {
+    const { id } = await customer.api.post<{ id: string }>(`/orders/${order.id}/reports`, {
       clientReportId: crypto.randomUUID(),
       category: 'damage',
       description: texts.problem,
