@@ -2,11 +2,10 @@ import { expect, type Page } from '@playwright/test';
 
 import type { App } from './App';
 import type { Customer } from './Customer';
-import { findSearchResult, getButton, openDropoffPicker } from './places';
+import { getButton } from './places';
+import { chooseStops } from './review';
 import { STOPS } from './sampleData';
 import type { Translator } from './translations';
-
-const DROPOFF_NAMES = { ar: 'حي العقيق', en: 'Al Aqiq' };
 
 /** Starts the app in Al Olaya and picks Al Aqiq, 12.3 km away, as the drop-off. */
 export async function openVehicleChoice(app: App, page: Page, customer: Customer, t: Translator) {
@@ -14,10 +13,7 @@ export async function openVehicleChoice(app: App, page: Page, customer: Customer
   await page.context().grantPermissions(['geolocation']);
   await page.context().setGeolocation({ latitude: lat, longitude: lng });
   await app.open('/', customer);
-  await openDropoffPicker(page, t);
-  const name = DROPOFF_NAMES[customer.language];
-  await (await findSearchResult(page, t, name, name)).click();
-  await getButton(page, t('common.continue')).click();
+  await chooseStops(page, t, customer.language);
   await expect(page.getByRole('heading', { name: t('vehicles.title') })).toBeVisible();
 }
 
