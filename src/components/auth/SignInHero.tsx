@@ -30,13 +30,7 @@ export function SignInHero({ onChangeLanguage }: { onChangeLanguage: (to: Langua
     <View style={styles.hero}>
       <View style={styles.brandRow}>
         <Image source={logo} alt="" style={styles.logo} />
-        <Text
-          variant="headline"
-          color="primary"
-          allowFontScaling={false}
-          numberOfLines={1}
-          style={styles.name}
-        >
+        <Text variant="headline" color="primary" allowFontScaling={false} style={styles.name}>
           {t('common.appName')}
         </Text>
         <Pressable haptic style={styles.language} onPress={() => onChangeLanguage(otherLanguage)}>
@@ -63,12 +57,13 @@ const styles = StyleSheet.create({
   },
   brandRow: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.xl,
   },
   logo: { width: 40, height: 40 },
-  name: { flex: 1 },
+  name: { flexGrow: 1 },
   language: {
     minHeight: sizes.target,
     flexDirection: 'row',
