@@ -12,7 +12,6 @@ import { VehicleList } from '@/components/vehicles/VehicleList';
 import { useVehicleChoice } from '@/hooks/vehicles/useVehicleChoice';
 
 const SHEET_SHARE_OF_WINDOW = 0.56;
-const MARKER_MARGIN = 16;
 
 export function VehicleChoiceScreen() {
   const { t } = useTranslation();
@@ -20,10 +19,7 @@ export function VehicleChoiceScreen() {
   const { draft, quote, vehicle } = choice;
   const { pickup, dropoff } = draft;
   const sheetHeight = Math.round(useWindowDimensions().height * SHEET_SHARE_OF_WINDOW);
-  const mapInsets = {
-    top: useSafeAreaInsets().top + STOPS_BAR_EXTENT + MARKER_MARGIN,
-    bottom: sheetHeight + MARKER_MARGIN,
-  };
+  const mapInsets = { top: useSafeAreaInsets().top + STOPS_BAR_EXTENT, bottom: sheetHeight };
   // Confirming an order clears the draft while this screen is still in the stack.
   if (!pickup || !dropoff) return null;
 

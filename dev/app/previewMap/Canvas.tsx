@@ -8,6 +8,8 @@ import type { MapCanvasProps } from '@/services/map';
 import { LONGITUDE_SCALE, unprojectPoint, type Viewport, ViewportContext } from './projection';
 import { Streets } from './Streets';
 
+const MIN_VISIBLE_HEIGHT = 80;
+
 type Size = Pick<Viewport, 'width' | 'height'>;
 
 export function Canvas(props: MapCanvasProps) {
@@ -32,7 +34,7 @@ function Surface({ ref, ...props }: MapCanvasProps & { size: Size }) {
 
   const { top = 0, bottom = 0 } = insets ?? {};
   const pixelsPerDegree = Math.min(
-    Math.max(size.height - top - bottom, size.height * 0.4) / region.latSpan,
+    Math.max(size.height - top - bottom, MIN_VISIBLE_HEIGHT) / region.latSpan,
     size.width / LONGITUDE_SCALE / region.lngSpan,
   );
   const center = pannedCenter ?? region.center;

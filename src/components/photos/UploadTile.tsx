@@ -37,6 +37,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.muted,
   },
   preview: { opacity: 0.45 },
-  retry: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  // In the corner opposite the remove button, whose target reaches the centre.
+  retry: { flex: 1, alignItems: 'flex-start', justifyContent: 'flex-end', padding: spacing.xs },
   progress: { padding: spacing.sm },
 });

@@ -2,7 +2,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card, Chip, Counter, Divider, ListRow, Text } from '@/components/ui';
+import { Chip, Counter, Divider, ListRow, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { CatalogHomeSize, ItemCatalog, ItemCode } from '@/store/api/generated';
 
@@ -40,7 +40,7 @@ export function ItemCatalogForm(props: ItemCatalogFormProps) {
       <Text role="heading" variant="subtitle">
         {t('vehicles.guide.items')}
       </Text>
-      <Card variant="list">
+      <View>
         {catalog.items.map(({ code, name }, index) => (
           <Fragment key={code}>
             {index > 0 && <Divider />}
@@ -58,12 +58,12 @@ export function ItemCatalogForm(props: ItemCatalogFormProps) {
             />
           </Fragment>
         ))}
-      </Card>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   homeSizes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  homeSize: { flexGrow: 1, flexBasis: '40%' },
+  homeSize: { flexGrow: 1, minWidth: '45%' },
 });

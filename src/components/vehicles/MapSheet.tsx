@@ -21,6 +21,8 @@ export function MapSheet({ height, children }: PropsWithChildren<{ height: numbe
           index={1}
           snapPoints={[COLLAPSED_HEIGHT, height]}
           enableDynamicSizing={false}
+          enableOverDrag={false}
+          overDragResistanceFactor={0}
           animateOnMount={false}
           accessible={false}
           accessibilityRole="none"

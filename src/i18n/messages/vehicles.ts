@@ -36,7 +36,7 @@ export const vehicles = defineMessages(
       title: 'Loading help',
       name: 'loaders',
       hint: 'Up to 2 loaders',
-      fee: '{{amount}} per loader, before VAT',
+      fee: '{{amount}} each, before VAT',
     },
     guide: {
       title: 'Which vehicle?',

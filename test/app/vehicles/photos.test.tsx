@@ -1,12 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { pressControl } from '../support/controls';
 import { buildRefusal } from '../support/fakeServer';
 import { advanceTime } from '../support/renderApp';
-import { getButton, pressButton, renderVehicleChoice } from './renderVehicleChoice';
+import { getButton, renderVehicleChoice } from './renderVehicleChoice';
 
 async function openItemsSheet({ draft, uploadReply = { id: 'photo-1' } } = {}) {
   const app = await renderVehicleChoice({ draft, routes: { 'POST /photos': uploadReply } });
-  await pressButton(/Describe your items/);
+  await pressControl(/Describe your items/);
   await advanceTime(500);
   return app;
 }
@@ -15,7 +16,7 @@ async function startPendingUpload() {
   let finishUpload;
   const reply = new Promise((resolve) => (finishUpload = () => resolve({ id: 'photo-1' })));
   const { services } = await openItemsSheet({ uploadReply: () => reply });
-  await pressButton('Choose photos');
+  await pressControl('Choose photos');
   const [, , reportProgress] = services.photos.sendFile.mock.lastCall;
   return { finishUpload, reportProgress };
 }
@@ -23,7 +24,7 @@ async function startPendingUpload() {
 test('the shrunk photo is sent with the token', async () => {
   const { services } = await openItemsSheet();
 
-  await pressButton('Take a photo');
+  await pressControl('Take a photo');
 
   const [request, uri] = services.photos.sendFile.mock.lastCall;
   expect([request.headers.get('Authorization'), uri]).toEqual([
@@ -43,7 +44,7 @@ test('an upload shows its progress', async () => {
 test('Continue waits for an upload', async () => {
   await startPendingUpload();
 
-  await pressButton('Done');
+  await pressControl('Done');
   await advanceTime(1_000);
 
   expect(getButton('Continue with van')).toBeDisabled();
@@ -51,7 +52,7 @@ test('Continue waits for an upload', async () => {
 
 test('a photo removed while uploading is not added when the upload finishes', async () => {
   const { finishUpload } = await startPendingUpload();
-  await pressButton('Remove photo');
+  await pressControl('Remove photo');
 
   finishUpload();
   await advanceTime(50);
@@ -61,10 +62,10 @@ test('a photo removed while uploading is not added when the upload finishes', as
 
 test('a failed upload can be retried', async () => {
   const { server } = await openItemsSheet({ uploadReply: buildRefusal(503, 'unavailable') });
-  await pressButton('Choose photos');
+  await pressControl('Choose photos');
   server.setReply('POST /photos', { id: 'photo-1' });
 
-  await pressButton('Upload the photo again');
+  await pressControl('Upload the photo again');
 
   expect(screen.getByLabelText('Your photo')).toBeOnTheScreen();
 });
@@ -72,7 +73,7 @@ test('a failed upload can be retried', async () => {
 test('the picker is limited to the remaining photos', async () => {
   const { services } = await openItemsSheet({ draft: { photoIds: ['a', 'b'] } });
 
-  await pressButton('Choose photos');
+  await pressControl('Choose photos');
 
   expect(services.photos.pickPhotos).toHaveBeenCalledWith('library', 1);
   expect(screen.queryByRole('button', { name: 'Choose photos' })).toBeNull();
@@ -82,7 +83,7 @@ test('a denied camera is explained, with a link to the settings', async () => {
   const { services } = await openItemsSheet();
   services.photos.pickPhotos.mockResolvedValue('denied');
 
-  await pressButton('Take a photo');
+  await pressControl('Take a photo');
 
   expect(getButton('Open settings')).toBeOnTheScreen();
 });

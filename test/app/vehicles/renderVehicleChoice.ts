@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { DROPOFF, PICKUP, QUOTE } from '../support/quotes';
-import { advanceTime, renderScreen } from '../support/renderApp';
+import { renderScreen } from '../support/renderApp';
 
 export function renderVehicleChoice({ draft, routes } = {}) {
   return renderScreen('VehicleChoice', undefined, {
@@ -12,8 +12,3 @@ export function renderVehicleChoice({ draft, routes } = {}) {
 
 export const getButton = (name) => screen.getByRole('button', { name });
 export const getOption = (name) => screen.getByRole('radio', { name });
-
-export async function pressButton(name) {
-  fireEvent.press(getButton(name));
-  await advanceTime(50);
-}

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { pressControl } from '../support/controls';
 import { buildRefusal, failConnection } from '../support/fakeServer';
 import { DROPOFF, QUOTE } from '../support/quotes';
 import { advanceTime } from '../support/renderApp';
-import { getButton, getOption, pressButton, renderVehicleChoice } from './renderVehicleChoice';
+import { getButton, getOption, renderVehicleChoice } from './renderVehicleChoice';
 
 const WITHOUT_VAN = { ...QUOTE, vehicles: QUOTE.vehicles.filter(({ code }) => code !== 'van') };
 
@@ -47,7 +48,7 @@ test('a straight-line quote is labelled as estimated', async () => {
 test('swapping the stops requests the reverse trip', async () => {
   const { server } = await renderVehicleChoice();
 
-  await pressButton('Swap pickup and drop-off');
+  await pressControl('Swap pickup and drop-off');
 
   expect(server.getRequests('POST /quotes').at(-1).body.pickup.lat).toBe(DROPOFF.lat);
 });
@@ -57,7 +58,7 @@ test('a refused quote can be retried', async () => {
   const { server } = await renderVehicleChoice({ routes });
   server.setReply('POST /quotes', QUOTE);
 
-  await pressButton('Try again');
+  await pressControl('Try again');
 
   expect(getButton('Continue with van')).toBeEnabled();
 });
@@ -76,7 +77,7 @@ test('Continue waits for the price that includes a new loader', async () => {
   const { server } = await renderVehicleChoice();
   server.setReply('POST /quotes', () => new Promise(() => undefined));
 
-  await pressButton('More: loaders');
+  await pressControl('More: loaders');
 
   expect(getButton('Continue with van')).toBeDisabled();
 });
@@ -85,7 +86,7 @@ test('prices without the loader are removed when the new quote fails', async () 
   const { server } = await renderVehicleChoice();
   server.setReply('POST /quotes', failConnection);
 
-  await pressButton('More: loaders');
+  await pressControl('More: loaders');
 
   expect(screen.queryByRole('radio')).toBeNull();
 });

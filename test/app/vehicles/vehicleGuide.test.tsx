@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
-import { advanceTime } from '../support/renderApp';
-import { getButton, getOption, pressButton, renderVehicleChoice } from './renderVehicleChoice';
+import { pressControl } from '../support/controls';
+import { getButton, renderVehicleChoice } from './renderVehicleChoice';
 
 const CATALOG = {
   items: [
@@ -29,10 +29,9 @@ function renderWithItems(itemCounts, recommendation = BOX_RECOMMENDATION) {
 
 test('a home size fills in its items', async () => {
   const { server } = await renderWithItems({});
-  await pressButton(/Which vehicle/);
+  await pressControl(/Which vehicle/);
 
-  fireEvent.press(getOption('Studio'));
-  await advanceTime(50);
+  await pressControl('Studio', 'radio');
 
   const [request] = server.getRequests('POST /vehicle-recommendations');
   expect(request.body).toEqual({ itemCounts: { sofa: 1, box: 12 } });
@@ -40,9 +39,9 @@ test('a home size fills in its items', async () => {
 
 test('removing the last item removes the recommendation', async () => {
   await renderWithItems({ sofa: 1 });
-  await pressButton(/Which vehicle/);
+  await pressControl(/Which vehicle/);
 
-  await pressButton('Fewer: Sofa');
+  await pressControl('Fewer: Sofa');
 
   expect(screen.queryByText('Best fit: Box truck')).toBeNull();
 });
@@ -50,7 +49,7 @@ test('removing the last item removes the recommendation', async () => {
 test('a load that no vehicle holds has no vehicle to choose', async () => {
   await renderWithItems({ sofa: 40 }, { ...BOX_RECOMMENDATION, vehicleCode: null });
 
-  await pressButton(/Which vehicle/);
+  await pressControl(/Which vehicle/);
 
   expect(screen.getByText(/will not fit in one trip/)).toBeOnTheScreen();
   expect(getButton('Continue')).toBeDisabled();
