@@ -27,18 +27,12 @@ _TRANSPOSITIONS_BY_ORIENTATION = {
 def convert_to_jpeg(stream: IO[bytes]) -> bytes:
     """Return an upright JPEG without metadata. The format is detected from the content."""
     try:
-        image = _decode_image(stream)
+        return _encode_jpeg(_decode_image(stream))
     except Image.DecompressionBombError as error:
         raise TooManyPixelsError(max_megapixels=MAX_MEGAPIXELS) from error
-    except (OSError, SyntaxError, ValueError) as error:
+    except Exception as error:
+        # For a corrupt file Pillow raises OSError, SyntaxError, ValueError, IndexError and others.
         raise InvalidPhotoError from error
-
-    # A new image inherits no metadata, and gives transparent pixels a white background.
-    canvas = Image.new("RGB", image.size, "white")
-    canvas.paste(image, mask=image)
-    output = BytesIO()
-    canvas.save(output, "JPEG", quality=JPEG_QUALITY)
-    return output.getvalue()
 
 
 def _decode_image(stream: IO[bytes]) -> Image.Image:
@@ -46,9 +40,18 @@ def _decode_image(stream: IO[bytes]) -> Image.Image:
     with Image.open(stream, formats=ACCEPTED_FORMATS) as source:
         # Only the header has been read so far.
         if source.width * source.height > MAX_MEGAPIXELS * 1_000_000:
-            raise TooManyPixelsError(max_megapixels=MAX_MEGAPIXELS)
+            raise Image.DecompressionBombError(f"size={source.size} exceeds MAX_MEGAPIXELS")
         source.thumbnail((MAX_SIDE_PIXELS, MAX_SIDE_PIXELS))
         orientation = source.getexif().get(ExifTags.Base.Orientation, 1)
         image = source.convert("RGBA")
     transposition = _TRANSPOSITIONS_BY_ORIENTATION.get(orientation)
     return image if transposition is None else image.transpose(transposition)
+
+
+def _encode_jpeg(image: Image.Image) -> bytes:
+    # A new image inherits no metadata, and gives transparent pixels a white background.
+    canvas = Image.new("RGB", image.size, "white")
+    canvas.paste(image, mask=image)
+    output = BytesIO()
+    canvas.save(output, "JPEG", quality=JPEG_QUALITY)
+    return output.getvalue()

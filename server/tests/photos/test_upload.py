@@ -71,6 +71,15 @@ def test_unreadable_content_is_refused(client, content):
     assert upload_photo(client, content).json["code"] == "invalid_photo"
 
 
+def test_corrupt_orientation_tag_is_refused(client):
+    tag_with_count_1, tag_with_count_37121 = "0112 0003 00000001", "0112 0003 00009101"
+    content = encode_image(exif=build_rotated_exif()).replace(
+        bytes.fromhex(tag_with_count_1), bytes.fromhex(tag_with_count_37121)
+    )
+
+    assert upload_photo(client, content).json["code"] == "invalid_photo"
+
+
 @pytest.mark.parametrize("side_pixels", [4_001, 14_000])
 def test_pixel_count_is_refused_from_the_header_alone(client, side_pixels):
     header = encode_image(Image.new("1", (side_pixels, side_pixels)), "PNG")[:100]
