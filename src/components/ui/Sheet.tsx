@@ -59,6 +59,8 @@ export function Sheet({ visible, onClose, title, children }: SheetProps) {
       accessibilityRole="none"
       accessibilityLabel={title ?? null}
       stackBehavior="push"
+      enableOverDrag={false}
+      overDragResistanceFactor={0}
       topInset={insets.top + spacing.lg}
       backdropComponent={Backdrop}
       backgroundComponent={SheetBackground}

@@ -1,11 +1,13 @@
 import { nanoid } from '@reduxjs/toolkit';
 import { useRef, useState } from 'react';
+import { useStore } from 'react-redux';
 
 import { MAX_PHOTO_COUNT } from '@/constants/photos';
 import { useServices } from '@/services/context';
 import type { PhotoSource, PickedPhoto } from '@/services/photos';
 import { photosApi } from '@/store/api/photosApi';
-import { useAppDispatch } from '@/store/hooks';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import type { RootState } from '@/store/types';
 
 /** A photo that has not reached the server yet. */
 export interface PhotoUpload {
@@ -28,6 +30,8 @@ export type PhotoUploads = ReturnType<typeof usePhotoUploads>;
 export function usePhotoUploads({ photoIds, onAdd, onRemove }: PhotoList) {
   const { photos } = useServices();
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
+  const token = useAppSelector((state) => state.session.token);
   const [uploads, setUploads] = useState<PhotoUpload[]>([]);
   const [pickingProblem, setPickingProblem] = useState<'denied' | 'failed' | null>(null);
   const removedKeys = useRef(new Set<string>());
@@ -48,6 +52,8 @@ export function usePhotoUploads({ photoIds, onAdd, onRemove }: PhotoList) {
     updateUpload(key, { progress: 0, error: undefined });
     try {
       const uri = await photos.shrinkPhoto(photo);
+      // A queued photo must not reach the account of whoever signs in next.
+      if (store.getState().session.token !== token) return;
       const onProgress = (progress: number) => updateUpload(key, { progress });
       const request = photosApi.endpoints.sendPhoto.initiate({ uri, onProgress }, { track: false });
       const { id } = await dispatch(request).unwrap();
