@@ -71,6 +71,7 @@ def test_unreadable_content_is_refused(client, content):
     assert upload_photo(client, content).json["code"] == "invalid_photo"
 
 
+@pytest.mark.filterwarnings("ignore:.*tag 274")
 def test_corrupt_orientation_tag_is_refused(client):
     tag_with_count_1, tag_with_count_37121 = "0112 0003 00000001", "0112 0003 00009101"
     content = encode_image(exif=build_rotated_exif()).replace(
