@@ -10,13 +10,15 @@ declare global {
 // The stack runs on the machine that serves the bundle.
 const host = Constants.expoConfig?.hostUri?.split(':')[0] ?? globalThis.location.hostname;
 
-export const { apiUrl, consoleUrl } = globalThis.humulaDevAddresses ?? {
+const addresses = globalThis.humulaDevAddresses ?? {
   apiUrl: `http://${host}:8000`,
   consoleUrl: `http://${host}:8090`,
 };
 
+export const { consoleUrl } = addresses;
+
 export const devConfig: AppConfig = {
-  apiUrl,
+  apiUrl: addresses.apiUrl,
   termsUrl: 'https://example.com/terms',
   privacyUrl: 'https://example.com/privacy',
 };
