@@ -1,7 +1,6 @@
 """Checks within the database. Each is one query, so it sees a consistent snapshot."""
 
 from collections.abc import Iterator
-from datetime import timedelta
 
 from sqlalchemy import case, func, select
 
@@ -9,10 +8,8 @@ from humula.core.clock import get_current_time
 from humula.core.database import db
 from humula.customers.models import Customer
 from humula.payments.models import IS_UNSETTLED, UNDECIDED_STATUSES, Payment, RefundStatus
+from humula.payments.settlement import SETTLEMENT_DEADLINE
 from humula.wallet.models import TransactionStatus, Wallet, WalletTransaction
-
-# Longer than a provider waits for 3-D Secure.
-SETTLEMENT_DEADLINE = timedelta(minutes=30)
 
 IS_SUCCEEDED = WalletTransaction.status == TransactionStatus.SUCCEEDED
 

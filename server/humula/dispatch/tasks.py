@@ -2,7 +2,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from celery import shared_task
-from sqlalchemy import Select, exists, select
+from sqlalchemy import ColumnElement, exists, select
 
 from humula.chat.service import OPEN_DURATION_AFTER_ORDER
 from humula.core.clock import get_current_time
@@ -11,7 +11,7 @@ from humula.core.realtime import DRIVER_NAMESPACE, disconnect_driver, emit_event
 from humula.dispatch.schemas import OfferEvent
 from humula.drivers.models import Driver
 from humula.drivers.positions import find_nearest_available_drivers
-from humula.orders.locking import lock_order
+from humula.orders.batches import change_overdue_orders
 from humula.orders.models import Order
 from humula.orders.status import OrderStatus
 from humula.orders.transitions import change_status, order_status_changed
@@ -45,25 +45,21 @@ def announce_offer(order_id: str) -> None:
 def release_unreachable_drivers() -> None:
     """Search again for each order whose driver fell silent or was unverified before the pickup."""
     _disconnect_unverified_drivers()
-    for order_id in db.session.scalars(_select_unattended_order_ids()).all():
-        order = lock_order(order_id)
-        if db.session.scalar(_select_unattended_order_ids().where(Order.id == order_id)):
-            change_status(order, OrderStatus.SEARCHING)
-        db.session.commit()
+    change_overdue_orders(
+        OrderStatus.ASSIGNED,
+        _build_unreachable_condition(),
+        lambda order: change_status(order, OrderStatus.SEARCHING),
+    )
 
 
-def _select_unattended_order_ids() -> Select[UUID]:
+def _build_unreachable_condition() -> ColumnElement[bool]:
     """Read the history, not the latest positions, so that emptying Redis affects no order."""
     cutoff = get_current_time() - POSITION_TIMEOUT
     has_recent_position = exists().where(
         DriverLocation.order_id == Order.id, DriverLocation.recorded_at > cutoff
     )
     is_silent = (Order.assigned_at <= cutoff) & ~has_recent_position
-    return (
-        select(Order.id)
-        .join(Order.driver)
-        .where(Order.status == OrderStatus.ASSIGNED, is_silent | ~Driver.verified)
-    )
+    return is_silent | Order.driver.has(~Driver.verified)
 
 
 def _disconnect_unverified_drivers() -> None:

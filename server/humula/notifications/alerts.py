@@ -13,6 +13,7 @@ from sqlalchemy.orm import make_transient
 
 from humula.auth.errors import SmsUnavailableError
 from humula.auth.sms import send_sms
+from humula.core.batches import process_batch
 from humula.core.clock import get_current_time
 from humula.core.database import db
 from humula.customers.models import Customer
@@ -56,11 +57,7 @@ def acknowledge_order(customer_id: UUID, request: OrderReceivedRequest) -> None:
 @shared_task
 def send_due_alerts() -> None:
     """Send each due alert. One that the gateway refuses is tried again after `RETRY_DELAY`."""
-    while alert := _take_due_alert():
-        try:
-            _send_alert(alert)
-        except SmsUnavailableError:
-            _postpone_alert(alert)
+    process_batch(iter(_take_due_alert, None), _send_alert)
 
 
 def _take_due_alert() -> PendingAlert | None:
@@ -85,7 +82,11 @@ def _send_alert(alert: PendingAlert) -> None:
     db.session.commit()
     is_recent = get_current_time() < alert.created_at + ALERT_LIFETIME
     if phone and is_recent and order.status is alert.status:
-        send_sms(phone, ALERT_TEXTS[alert.status].translate(customer.language))
+        try:
+            send_sms(phone, ALERT_TEXTS[alert.status].translate(customer.language))
+        except SmsUnavailableError:
+            _postpone_alert(alert)
+            raise
 
 
 def _postpone_alert(alert: PendingAlert) -> None:

@@ -1,26 +1,22 @@
 """Saved cards. Their provider tokens never leave the server."""
 
-import logging
 from uuid import UUID
 
 from celery import shared_task
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select
 
+from humula.core.batches import process_batch
 from humula.core.clock import get_current_time
 from humula.core.database import db, lock_row, run_after_commit
 from humula.core.errors import NotFoundError
 from humula.customers.models import Customer
 from humula.payments.gateway import (
     GatewayCard,
-    GatewayRefusedError,
-    GatewayUnavailableError,
     get_gateway,
 )
 from humula.payments.models import SavedCard
 
 PURGE_BATCH_SIZE = 100
-
-logger = logging.getLogger(__name__)
 
 
 def list_cards(customer_id: UUID) -> list[SavedCard]:
@@ -76,18 +72,18 @@ def discard_card(card: SavedCard) -> None:
 @shared_task
 def purge_deleted_cards() -> None:
     statement = (
-        select(SavedCard.id, SavedCard.provider_token)
+        select(SavedCard.id)
         .where(SavedCard.deleted_at.is_not(None))
-        .order_by(SavedCard.deleted_at)
+        .order_by(func.random())
         .limit(PURGE_BATCH_SIZE)
     )
-    cards = db.session.execute(statement).all()
+    process_batch(db.session.scalars(statement).all(), _purge_card)
+
+
+def _purge_card(card_id: UUID) -> None:
+    provider_token = db.session.scalar(select(SavedCard.provider_token).filter_by(id=card_id))
     db.session.commit()
-    for card_id, provider_token in cards:
-        try:
-            get_gateway().delete_card(provider_token)
-        except (GatewayUnavailableError, GatewayRefusedError) as error:
-            logger.warning("Saved card %s is not deleted at the provider yet: %s", card_id, error)
-            return
-        db.session.execute(delete(SavedCard).where(SavedCard.id == card_id))
-        db.session.commit()
+    # None if another worker was first.
+    if provider_token is not None:
+        get_gateway().delete_card(provider_token)
+        db.session.execute(delete(SavedCard).filter_by(id=card_id))

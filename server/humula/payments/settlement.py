@@ -10,6 +10,7 @@ from uuid import UUID
 from celery import shared_task
 from sqlalchemy import select, update
 
+from humula.core.batches import process_batch
 from humula.core.clock import get_current_time
 from humula.core.database import db
 from humula.payments.failures import NOT_RECEIVED_CODE
@@ -25,6 +26,8 @@ from humula.payments.transitions import record_failure, record_gateway_state, re
 # A payment is sent only in its first minutes, and given up as lost well after them.
 SUBMISSION_WINDOW = timedelta(minutes=5)
 LOST_REQUEST_TIMEOUT = timedelta(minutes=10)
+# Longer than a provider waits for 3-D Secure.
+SETTLEMENT_DEADLINE = timedelta(minutes=30)
 SETTLEMENT_BATCH_SIZE = 200
 
 logger = logging.getLogger(__name__)
@@ -36,13 +39,8 @@ def settle_payment(payment_id: UUID) -> bool:
     Commits the caller's transaction. Returns False if the provider was unavailable, in which
     case the periodic settlement continues later.
     """
-    payment = db.session.get_one(Payment, payment_id, populate_existing=True)
-    db.session.commit()
     try:
-        state = _refresh_payment(payment)
-        end_hold(payment)
-        if state is not None and payment.refund_status is RefundStatus.PENDING:
-            _send_refund(payment, state)
+        _synchronize_payment(payment_id)
     except GatewayUnavailableError as error:
         logger.warning("Payment %s is not settled yet: %s", payment_id, error)
         return False
@@ -73,20 +71,25 @@ def settle_open_payments() -> None:
         .order_by(Payment.settlement_attempted_at)
         .limit(SETTLEMENT_BATCH_SIZE)
     )
-    for payment_id in db.session.scalars(statement).all():
-        db.session.execute(
-            update(Payment)
-            .where(Payment.id == payment_id)
-            .values(settlement_attempted_at=get_current_time())
-        )
-        try:
-            if not settle_payment(payment_id):
-                # Waiting out one timeout per payment would occupy the worker for the whole outage.
-                break
-        except Exception:
-            db.session.rollback()
-            logger.exception("Settlement of payment %s failed", payment_id)
+    process_batch(db.session.scalars(statement).all(), _retry_settlement)
+
+
+def _retry_settlement(payment_id: UUID) -> None:
+    db.session.execute(
+        update(Payment)
+        .where(Payment.id == payment_id)
+        .values(settlement_attempted_at=get_current_time())
+    )
+    _synchronize_payment(payment_id)
+
+
+def _synchronize_payment(payment_id: UUID) -> None:
+    payment = db.session.get_one(Payment, payment_id, populate_existing=True)
     db.session.commit()
+    state = _refresh_payment(payment)
+    end_hold(payment)
+    if state is not None and payment.refund_status is RefundStatus.PENDING:
+        _send_refund(payment, state)
 
 
 def _refresh_payment(payment: Payment) -> GatewayPayment | None:

@@ -1,5 +1,8 @@
+from unittest import mock
+
 import pytest
 
+from humula.auth.errors import ProviderUnavailableError
 from humula.auth.tasks import revoke_apple_grants
 from humula.core.settings import get_settings
 from humula.orders.status import OrderStatus
@@ -71,3 +74,15 @@ def test_signing_in_again_gives_an_empty_account(client, anonymous_client, custo
     new_client.put("/me", json={"fullName": "Noura", "language": "en"})
 
     assert (result["hasProfile"], new_client.get("/orders").json["items"]) == (False, [])
+
+
+def test_failed_revocation_does_not_block_other_grants(sign_in_with_apple):
+    for _ in range(2):
+        sign_in_with_apple().delete("/me")
+
+    with mock.patch(
+        "humula.auth.apple.revoke_grant", side_effect=ProviderUnavailableError
+    ) as revoke:
+        revoke_apple_grants()
+
+    assert revoke.call_count == 2

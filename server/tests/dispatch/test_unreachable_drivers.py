@@ -4,8 +4,9 @@ from dev.stack.isolation import delete_redis_keys
 from humula.core.database import db
 from humula.dispatch.tasks import release_unreachable_drivers
 from humula.orders.status import OrderStatus
+from humula.orders.transitions import order_status_changed
 from tests.support.drivers import create_driver_order, send_position
-from tests.support.factories import create_driver_token
+from tests.support.factories import create_customer, create_driver, create_driver_token
 
 
 def unverify_driver(driver):
@@ -76,3 +77,19 @@ def test_unverified_driver_with_an_open_chat_loses_their_socket(
     release_unreachable_drivers.run()
 
     assert socket.wait_for_disconnect()
+
+
+def test_order_that_fails_does_not_block_the_others(clock):
+    orders = [create_driver_order(create_customer(), create_driver()) for _ in range(2)]
+    clock.advance(minutes=10)
+    outcomes = iter([RuntimeError("The first order fails"), None])
+
+    def fail_first_change(_order, **_arguments):
+        if error := next(outcomes):
+            raise error
+
+    with order_status_changed.connected_to(fail_first_change):
+        release_unreachable_drivers()
+
+    db.session.expire_all()
+    assert {order.status for order in orders} == {OrderStatus.ASSIGNED, OrderStatus.SEARCHING}

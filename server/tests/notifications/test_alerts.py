@@ -192,3 +192,19 @@ def test_alert_older_than_15_minutes_is_dropped(order, collect_sms):
 def test_alert_fits_in_one_sms(text):
     assert len(text.ar) <= 70
     assert len(text.en) <= 160
+
+
+def test_hanging_gateway_occupies_a_worker_for_one_timeout(clock):
+    for customer in (create_customer(), create_customer()):
+        save_permission(customer.id, granted=True)
+        advance_order(create_order(customer), OrderStatus.ASSIGNED)
+    clock.advance(seconds=10)
+
+    def time_out(*_arguments):
+        clock.advance(seconds=5)
+        raise SmsUnavailableError
+
+    with mock.patch("humula.notifications.alerts.send_sms", side_effect=time_out) as send_sms:
+        send_due_alerts()
+
+    assert send_sms.call_count == 1

@@ -167,6 +167,19 @@ def test_stale_reply_does_not_reopen_a_hold(provider, hold):
     assert hold.status is PaymentStatus.RELEASED
 
 
+def test_provider_error_for_one_payment_does_not_block_the_others(
+    provider, unverified_payment, order, clock
+):
+    clock.advance(seconds=1)
+    hold = start_order_payment(provider, order)
+    request_release(hold)
+    provider.add_fault("fetch", "fail")
+
+    run_settlement()
+
+    assert hold.status is PaymentStatus.RELEASED
+
+
 def test_payment_that_cannot_be_settled_does_not_block_the_others(provider, order, clock):
     mismatched = start_order_payment(provider, order, cards.THREE_D_SECURE)
     remote = get_provider_payment(provider, mismatched)

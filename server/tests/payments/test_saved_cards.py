@@ -132,3 +132,14 @@ def test_no_card_number_or_token_appears_in_replies_or_logs(client, provider, ca
     secrets = [cards.APPROVED_MADA, source["token"], saved_token]
     assert "has no answer from the provider" in output
     assert [secret for secret in secrets if secret in output] == []
+
+
+def test_refused_deletion_does_not_block_other_cards(client, provider, card_id):
+    top_up_and_save(client, provider, cards.APPROVED_VISA)
+    for card in list_cards(client):
+        client.delete(f"/cards/{card['id']}")
+    provider.add_fault("delete_card", "refuse")
+
+    purge_deleted_cards()
+
+    assert len(provider.ledger.saved_cards) == 1
