@@ -1,6 +1,7 @@
 """The fake's HTTP interface: the contract, the 3-D Secure page and the control API."""
 
 from collections.abc import Callable
+from datetime import datetime
 from typing import Any, cast
 
 from flask import Blueprint, Flask, Response, current_app, redirect, render_template, request
@@ -11,6 +12,7 @@ from test.fake_payments.ledger import Payment, RefusedError
 from test.fake_payments.provider import DroppedReplyError, FakeProvider, Operation
 
 PUBLISHABLE_KEY = "test-publishable-key"
+PAGE_SIZE = 20
 
 customer_routes = Blueprint("customer", __name__)
 merchant_routes = Blueprint("merchant", __name__)
@@ -65,6 +67,18 @@ def create_payment() -> ResponseReturnValue:
     return provider.run_operation(
         "create", lambda: provider.ledger.create_payment(body).serialize(provider.public_url)
     )
+
+
+@merchant_routes.get("/payments")
+def list_payments() -> ResponseReturnValue:
+    provider, start = get_provider(), request.args.get("cursor", 0, type=int)
+    created_since = request.args.get("createdSince", type=datetime.fromisoformat)
+    payments = provider.run_operation("list", lambda: provider.ledger.list_payments(created_since))
+    end = start + PAGE_SIZE
+    return {
+        "items": [payment.serialize(provider.public_url) for payment in payments[start:end]],
+        "nextCursor": str(end) if end < len(payments) else None,
+    }
 
 
 @merchant_routes.get("/payments/<payment_id>")
@@ -143,7 +157,7 @@ def deliver_held_webhooks() -> ResponseReturnValue:
 
 
 @control_routes.get("/payments")
-def list_payments() -> ResponseReturnValue:
+def list_all_payments() -> ResponseReturnValue:
     provider = get_provider()
     with provider.lock:
         payments = provider.ledger.payments.values()

@@ -4,6 +4,7 @@ import secrets
 import time
 from collections.abc import Callable
 from dataclasses import dataclass, field
+from datetime import datetime
 from typing import Any
 
 from test.fake_payments.cards import APPROVED_MADA, FAILURE_MESSAGES, Card, get_card
@@ -87,6 +88,10 @@ class Ledger:
         if time.time() > payment.created_at + VERIFICATION_TIMEOUT_SECONDS:
             self.finish_verification(payment, "authentication_expired")
         return payment
+
+    def list_payments(self, created_since: datetime | None) -> list[Payment]:
+        start = created_since.timestamp() if created_since else 0
+        return [payment for payment in self.payments.values() if payment.created_at >= start]
 
     def finish_verification(self, payment: Payment, failure_code: str | None) -> None:
         if payment.status == "requires_action":

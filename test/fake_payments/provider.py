@@ -10,7 +10,9 @@ from typing import Literal, TypeVar
 from test.fake_payments.ledger import Ledger, RefusedError
 from test.fake_payments.webhooks import WebhookSender
 
-Operation = Literal["tokenize", "create", "fetch", "capture", "void", "refund", "delete_card"]
+Operation = Literal[
+    "tokenize", "create", "fetch", "list", "capture", "void", "refund", "delete_card"
+]
 # `fail` answers 503 without acting; `refuse` answers 400 without acting; `drop_reply` acts and
 # then breaks the reply off; `delay` waits and then acts.
 FaultKind = Literal["fail", "refuse", "drop_reply", "delay"]

@@ -5,7 +5,7 @@ from apiflask import APIBlueprint
 
 from humula.audit.service import find_differences
 from humula.core.clock import get_current_time
-from humula.payments.gateway import GatewayUnavailableError
+from humula.payments.gateway import GatewayRefusedError, GatewayUnavailableError
 
 blueprint = APIBlueprint("audit", __name__, enable_openapi=False, cli_group="payments")
 blueprint.cli.help = "Audit the money."
@@ -23,7 +23,7 @@ def audit_payments(day_count: int | None) -> None:
     changed_since = get_current_time() - timedelta(days=day_count) if day_count else None
     try:
         differences = find_differences(changed_since)
-    except GatewayUnavailableError as error:
+    except (GatewayRefusedError, GatewayUnavailableError) as error:
         raise click.ClickException(f"The payment provider is unavailable: {error}") from None
     for difference in differences:
         click.echo(difference)

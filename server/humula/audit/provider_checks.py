@@ -1,15 +1,15 @@
-"""Checks each settled payment against the provider's record of it."""
+"""Compares the payments in the database with the provider's, in both directions."""
 
 from collections.abc import Iterator
 from datetime import datetime
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import select, text
+from sqlalchemy import exists, select, text
 from tqdm import tqdm
 
 from humula.core.database import db
-from humula.payments.gateway import GatewayStatus, get_gateway
+from humula.payments.gateway import GatewayPayment, GatewayStatus, get_gateway
 from humula.payments.models import IS_UNSETTLED, Payment, PaymentStatus, RefundStatus
 
 _GATEWAY_STATUSES = {
@@ -34,7 +34,7 @@ class PaymentFacts(NamedTuple):
         )
 
 
-def check_provider(changed_since: datetime | None) -> Iterator[str]:
+def check_stored_payments(changed_since: datetime | None) -> Iterator[str]:
     statement = select(Payment.id).order_by(Payment.created_at)
     if changed_since is not None:
         statement = statement.where(Payment.unsettled_since >= changed_since)
@@ -49,6 +49,29 @@ def check_provider(changed_since: datetime | None) -> Iterator[str]:
                 f"Payment {payment_id} is {stored.describe_facts()},"
                 f" and at the provider {remote.describe_facts()}"
             )
+
+
+def check_provider_payments(created_since: datetime | None) -> Iterator[str]:
+    """Find money without a row, as a restored backup or a charge made elsewhere leaves it.
+
+    A row is committed before its payment is sent, so a payment in progress has one.
+    """
+    for state in get_gateway().list_payments(created_since):
+        keeps_money = (
+            state.status is GatewayStatus.AUTHORIZED
+            or state.captured_halalas > state.refunded_halalas
+        )
+        if keeps_money and not _is_stored(state.id):
+            yield (
+                f"Payment {state.id} is not in the database,"
+                f" and at the provider {_convert_state(state).describe_facts()}"
+            )
+
+
+def _is_stored(payment_id: UUID) -> bool:
+    is_stored = db.session.scalar(select(exists().where(Payment.id == payment_id)))
+    db.session.commit()
+    return bool(is_stored)
 
 
 def _read_stored_facts(payment_id: UUID) -> PaymentFacts | None:
@@ -72,6 +95,10 @@ def _fetch_provider_facts(payment_id: UUID, amount_halalas: int) -> PaymentFacts
     state = get_gateway().fetch_payment(payment_id)
     if state is None:
         return PaymentFacts(GatewayStatus.FAILED, amount_halalas, 0, 0)
+    return _convert_state(state)
+
+
+def _convert_state(state: GatewayPayment) -> PaymentFacts:
     return PaymentFacts(
         state.status, state.amount_halalas, state.captured_halalas, state.refunded_halalas
     )

@@ -2,8 +2,7 @@ from datetime import datetime
 
 from sqlalchemy import text
 
-from humula.audit import invoice_checks, ledger_checks, order_checks
-from humula.audit.provider_checks import check_provider
+from humula.audit import invoice_checks, ledger_checks, order_checks, provider_checks
 from humula.core.database import db
 
 DATABASE_CHECKS = (
@@ -29,4 +28,9 @@ def find_differences(changed_since: datetime | None = None) -> list[str]:
     # The checks read whole tables, which can take longer than a request may.
     db.session.execute(text("SET LOCAL statement_timeout = 0"))
     differences = [difference for check in DATABASE_CHECKS for difference in check()]
-    return [*differences, *check_provider(changed_since)]
+    db.session.commit()
+    return [
+        *differences,
+        *provider_checks.check_stored_payments(changed_since),
+        *provider_checks.check_provider_payments(changed_since),
+    ]

@@ -1,6 +1,8 @@
 """What Humula needs of a payment provider. docs/payments.md states the contract."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass, field
+from datetime import datetime
 from enum import StrEnum
 from typing import Protocol, cast
 from uuid import UUID
@@ -82,6 +84,9 @@ class PaymentGateway(Protocol):
 
     def fetch_payment(self, payment_id: UUID) -> GatewayPayment | None:
         """Return the payment's current state, or None if the provider does not know the id."""
+
+    def list_payments(self, created_since: datetime | None) -> Iterator[GatewayPayment]:
+        """Yield the merchant's payments, for the audit."""
 
     def capture_payment(self, payment_id: UUID, amount_halalas: int) -> GatewayPayment:
         """Take `amount_halalas` from a hold and release the remainder."""

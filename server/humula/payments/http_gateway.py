@@ -1,8 +1,11 @@
 """The client of the HTTP contract in docs/payments.md."""
 
 import hmac
+from collections.abc import Iterator
+from datetime import datetime
 from http import HTTPStatus
 from typing import TypeVar
+from urllib.parse import urlencode
 from uuid import UUID
 
 import httpx
@@ -28,6 +31,11 @@ SchemaT = TypeVar("SchemaT", bound=Schema)
 class GatewayRefusal(Schema):
     code: str
     message: str
+
+
+class GatewayPaymentPage(Schema):
+    items: list[GatewayPayment]
+    next_cursor: str | None
 
 
 class GatewayWebhook(Schema):
@@ -70,6 +78,16 @@ class HttpPaymentGateway:
                 return None
             raise GatewayUnavailableError(f"Fetch was refused with {refusal.code}") from refusal
         return _parse_reply(GatewayPayment, response)
+
+    def list_payments(self, created_since: datetime | None) -> Iterator[GatewayPayment]:
+        query = {"createdSince": created_since.isoformat()} if created_since else {}
+        while True:
+            response = self._send_request("GET", f"/payments?{urlencode(query)}")
+            page = _parse_reply(GatewayPaymentPage, response)
+            yield from page.items
+            if page.next_cursor is None:
+                return
+            query["cursor"] = page.next_cursor
 
     def capture_payment(self, payment_id: UUID, amount_halalas: int) -> GatewayPayment:
         return self._change_payment(payment_id, "capture", {"amountHalalas": amount_halalas})

@@ -1,4 +1,4 @@
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import pytest
 from sqlalchemy import update
@@ -9,6 +9,7 @@ from humula.customers.models import Customer
 from humula.invoices.models import InvoiceCounter
 from humula.orders.delivery import write_off_order
 from humula.orders.models import Order
+from humula.payments.gateway import GatewaySource, GatewaySourceType, get_gateway
 from humula.payments.models import Payment
 from humula.wallet.models import Wallet, WalletTransaction
 from test.fake_payments import cards
@@ -51,6 +52,12 @@ def completed_order_id(client, top_up):
 def corrupt_rows(model, **values):
     db.session.execute(update(model).values(**values))
     db.session.commit()
+
+
+def create_provider_only_payment(provider, *, capture):
+    token = provider.ledger.create_token(cards.APPROVED_VISA)
+    source = GatewaySource(GatewaySourceType.CARD_TOKEN, token)
+    return get_gateway().create_payment(uuid4(), 5_000, source, capture=capture)
 
 
 def run_audit_command(app, *options):
@@ -187,6 +194,21 @@ def test_payment_unknown_to_the_provider_is_reported(provider, top_up):
 
     [difference] = find_differences()
     assert difference.startswith(f"Payment {top_up.id} is captured")
+
+
+@pytest.mark.parametrize("capture", [True, False], ids=["charge", "hold"])
+def test_payment_known_only_to_the_provider_is_reported(provider, capture):
+    payment = create_provider_only_payment(provider, capture=capture)
+
+    [difference] = find_differences()
+    assert difference.startswith(f"Payment {payment.id} is not in the database")
+
+
+def test_payment_known_only_to_the_provider_is_clean_once_refunded(provider):
+    payment = create_provider_only_payment(provider, capture=True)
+    get_gateway().refund_payment(payment.id, payment.amount_halalas)
+
+    assert find_differences() == []
 
 
 def test_audit_changes_nothing(client, provider):

@@ -1,5 +1,6 @@
 """What every `PaymentGateway` must do. To test another provider, override the three fixtures."""
 
+from datetime import UTC, datetime, timedelta
 from uuid import uuid4
 
 import httpx
@@ -16,7 +17,7 @@ from humula.payments.gateway import (
     get_gateway,
 )
 from test.fake_payments import cards
-from test.fake_payments.app import PUBLISHABLE_KEY
+from test.fake_payments.app import PAGE_SIZE, PUBLISHABLE_KEY
 from test.fake_payments.webhooks import build_webhook
 
 TOTAL = 13_225
@@ -96,6 +97,22 @@ def test_verification_has_a_page(gateway, tokenize_card):
 
 def test_repeated_id_returns_the_first_payment(gateway, tokenize_card, hold):
     assert gateway.create_payment(hold.id, TOTAL, tokenize_card("declined"), capture=False) == hold
+
+
+def test_list_has_every_payment(gateway, tokenize_card):
+    # More than one page of the fake provider.
+    payments = [
+        gateway.create_payment(uuid4(), TOTAL, tokenize_card(), capture=False)
+        for _ in range(PAGE_SIZE + 1)
+    ]
+
+    listed_ids = {payment.id for payment in gateway.list_payments(created_since=None)}
+
+    assert listed_ids >= {payment.id for payment in payments}
+
+
+def test_list_omits_payments_created_before_the_given_time(gateway, hold):
+    assert list(gateway.list_payments(datetime.now(UTC) + timedelta(hours=1))) == []
 
 
 def test_unknown_token_is_refused_and_creates_nothing(gateway):
