@@ -28,7 +28,7 @@ def cancel_order(order_id: UUID, reason: str) -> None:
 @click.argument("order_id", type=click.UUID)
 @report_refusals()
 def write_off(order_id: UUID) -> None:
-    """Complete a delivered order whose payment failed, without its money."""
+    """Complete a delivered order whose capture failed or is overdue, without its money."""
     order = write_off_order(order_id)
     click.echo(f"Wrote off order {order.id}: {format_amount(order.total_halalas)}")
 

@@ -8,7 +8,7 @@ from humula.core.database import db, lock_row
 from humula.customers.models import Customer
 from humula.payments.cards import save_card
 from humula.payments.gateway import GatewayPayment, GatewayStatus
-from humula.payments.models import Payment, PaymentStatus, RefundStatus
+from humula.payments.models import UNDECIDED_STATUSES, Payment, PaymentStatus, RefundStatus
 
 # Both are sent as `(payment)` inside the transaction, with the customer's row locked. A hold
 # whose release is already requested is not announced as `AUTHORIZED`.
@@ -55,9 +55,10 @@ def record_gateway_state(payment: Payment, state: GatewayPayment) -> None:
 
 
 def record_failure(payment: Payment, code: str, message: str | None = None) -> None:
-    """Fail a payment that the provider did not create."""
+    """Fail a payment that the provider refused to create or does not know."""
     _lock_payment(payment.customer_id, payment.id)
-    if payment.status is PaymentStatus.PENDING:
+    if payment.status in UNDECIDED_STATUSES:
+        payment.verification_url = None
         payment.failure_code, payment.failure_message = code, message
         _change_status(payment, PaymentStatus.FAILED)
     db.session.commit()

@@ -13,6 +13,7 @@ from tests.support.orders import (
     read_balance,
     read_statuses,
 )
+from tests.support.payments import run_settlement
 
 
 @pytest.fixture
@@ -65,6 +66,29 @@ def test_write_off_is_refused_while_the_capture_is_open(client, run_command, car
     result = run_command("write-off", card_order_id)
 
     assert (result.exit_code, read_statuses(client, card_order_id)) == (1, ("delivered", "held"))
+
+
+def test_write_off_ends_an_order_whose_capture_is_overdue(
+    client, provider, clock, run_command, card_order_id
+):
+    deliver_searching_order(card_order_id)
+    provider.ledger.payments.clear()
+    clock.advance(minutes=31)
+    run_settlement()
+
+    run_command("write-off", card_order_id)
+
+    assert read_statuses(client, card_order_id) == ("completed", "held")
+
+
+def test_capture_after_a_write_off_still_pays_the_order(client, clock, run_command, card_order_id):
+    deliver_searching_order(card_order_id)
+    clock.advance(minutes=31)
+    run_command("write-off", card_order_id)
+
+    run_settlement()
+
+    assert read_statuses(client, card_order_id) == ("completed", "captured")
 
 
 @pytest.mark.parametrize(("minutes", "is_listed"), [(119, False), (120, True)])

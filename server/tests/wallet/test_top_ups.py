@@ -233,3 +233,21 @@ def test_confirmation_reaches_the_socket(client, customer, provider, connect_soc
 
     [entry] = client.get("/wallet/transactions").json["items"]
     assert socket.receive_event("wallet:updated") == {"transactionId": entry["id"]}
+
+
+def test_unfinished_verifications_count_toward_the_failure_limit(client, provider, monkeypatch):
+    monkeypatch.setattr("humula.payments.limits.MAX_FAILED_PAYMENT_COUNT", 2)
+    for _ in range(2):
+        start_verified_top_up(client, provider)
+
+    assert post_top_up(client, 1_000, build_card_source(provider)).status_code == 429
+
+
+def test_verification_that_the_provider_lost_fails_the_top_up(client, provider, clock):
+    start_verified_top_up(client, provider)
+    provider.ledger.payments.clear()
+    clock.advance(minutes=10)
+
+    settle_open_payments()
+
+    assert read_wallet(client) == (0, ["failed"])
