@@ -8,10 +8,10 @@ from sqlalchemy import delete, update
 
 from humula.auth.models import AuthToken
 from humula.auth.signing import Role, sign_token
-from humula.auth.token_sockets import close_sockets
 from humula.core.clock import get_current_time
 from humula.core.database import db, run_after_commit
 from humula.core.errors import InvalidTokenError
+from humula.core.realtime import disconnect_token
 
 TOKEN_LIFETIME = timedelta(days=90)
 RENEWAL_INTERVAL = timedelta(days=1)
@@ -41,4 +41,4 @@ def verify_and_renew_token(row: AuthToken | None) -> AuthToken:
 def revoke_token(token_id: UUID) -> None:
     """Delete the token row, and close its sockets once the caller commits."""
     db.session.execute(delete(AuthToken).where(AuthToken.id == token_id))
-    run_after_commit(partial(close_sockets, token_id))
+    run_after_commit(partial(disconnect_token, token_id))

@@ -99,6 +99,11 @@ def disconnect_driver(driver_id: UUID) -> None:
     _get_manager().disconnect_room(DRIVER_NAMESPACE, build_room_name(driver_id))
 
 
+def disconnect_token(token_id: UUID) -> None:
+    """Close the sockets of a customer's token in every process."""
+    _get_manager().disconnect_room(CUSTOMER_NAMESPACE, build_room_name(token_id))
+
+
 def _get_manager() -> SocketManager:
     return cast(SocketManager, current_app.extensions["socketio"].server.manager)
 

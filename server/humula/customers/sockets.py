@@ -1,10 +1,9 @@
-"""The customer's socket. It joins one room, which receives the events of all their orders."""
+"""The customer's socket. It joins the room of their events, and that of its token."""
 
-from flask import request, session
+from flask import session
 from flask_socketio import join_room
 
 from humula.auth.signing import Role, read_token_id
-from humula.auth.token_sockets import register_socket, unregister_socket
 from humula.core.realtime import CUSTOMER_NAMESPACE, build_room_name, socketio
 from humula.core.socket_auth import count_socket_event, read_handshake_token
 from humula.customers.guards import authenticate_customer
@@ -17,19 +16,10 @@ def connect_customer(auth: object = None) -> None:
         customer = authenticate_customer(token)
         session["token"] = token
         join_room(build_room_name(customer.id))
-        register_socket(read_token_id(token, Role.CUSTOMER), _get_socket_id())
-
-
-@socketio.on("disconnect", namespace=CUSTOMER_NAMESPACE)
-def disconnect_customer(_reason: str) -> None:
-    unregister_socket(read_token_id(session["token"], Role.CUSTOMER), _get_socket_id())
+        join_room(build_room_name(read_token_id(token, Role.CUSTOMER)))
 
 
 def authenticate_customer_socket() -> Customer:
     """Check the socket's token again, since it may have been revoked after the handshake."""
     count_socket_event()
     return authenticate_customer(session["token"])
-
-
-def _get_socket_id() -> str:
-    return str(request.sid)  # type: ignore[attr-defined]  # Flask-SocketIO adds `sid`.

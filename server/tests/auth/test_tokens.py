@@ -8,6 +8,7 @@ import pytest
 import websocket
 from sqlalchemy import select
 
+from dev.stack.isolation import delete_redis_keys
 from humula.auth.models import AuthToken
 from humula.auth.signing import Role, sign_token
 from humula.auth.tasks import delete_expired_credentials
@@ -78,6 +79,15 @@ def test_use_renews_the_token(client, clock):
 
 def test_sign_out_closes_the_socket(connect_socket, token, sign_out):
     socket = connect_socket(token)
+
+    sign_out(token)
+
+    assert socket.wait_for_disconnect()
+
+
+def test_sign_out_closes_the_socket_after_redis_was_emptied(stack, connect_socket, token, sign_out):
+    socket = connect_socket(token)
+    delete_redis_keys(stack.redis_namespace)
 
     sign_out(token)
 
