@@ -1,12 +1,13 @@
 from uuid import UUID
 
-from humula.core.database import db, lock_row
+from humula.core.database import db
+from humula.customers.locking import lock_undeleted_customer
 from humula.customers.models import Customer
 from humula.notifications.models import NotificationPermission
 
 
 def save_permission(customer_id: UUID, granted: bool) -> None:
-    lock_row(Customer, customer_id)
+    lock_undeleted_customer(customer_id)
     db.session.merge(NotificationPermission(customer_id=customer_id, granted=granted))
     db.session.commit()
 

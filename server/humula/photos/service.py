@@ -10,6 +10,7 @@ from sqlalchemy import bindparam, delete, select
 from humula.core.clock import get_current_time
 from humula.core.database import db
 from humula.core.errors import NotFoundError, RateLimitedError
+from humula.customers.locking import lock_undeleted_customer
 from humula.photos.errors import PhotoUnavailableError
 from humula.photos.images import convert_to_jpeg
 from humula.photos.models import Photo, PhotoAttachment
@@ -30,13 +31,18 @@ _PHOTO_IDS = (
 
 
 def save_photo(customer_id: UUID, stream: IO[bytes]) -> Photo:
+    # The row comes first: the cleanup finds files only through their rows, and an upload that
+    # is refused after it was decoded counts toward the limit too.
+    lock_undeleted_customer(customer_id)
     _check_upload_rate(customer_id)
-    content = convert_to_jpeg(stream)
     photo = Photo(customer_id=customer_id)
     db.session.add(photo)
-    # The row comes first: the periodic cleanup finds files only through their rows.
     db.session.commit()
+    content = convert_to_jpeg(stream)
+    # An account deletion either refuses this upload or waits until it can delete the file.
+    lock_undeleted_customer(customer_id)
     write_photo_file(photo.id, content)
+    db.session.commit()
     return photo
 
 

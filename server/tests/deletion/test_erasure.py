@@ -1,6 +1,7 @@
 """Fills every feature with one customer's details, deletes the account, and searches for them."""
 
 from pathlib import Path
+from unittest import mock
 from uuid import uuid4
 
 import pytest
@@ -13,6 +14,7 @@ from humula.chat.errors import ChatClosedError
 from humula.core.clock import get_current_time
 from humula.core.database import Base, db
 from humula.core.errors import InvalidTokenError
+from humula.core.settings import get_settings
 from humula.deletion.service import ERASURE_MODULES
 from humula.invoices.models import Invoice
 from humula.orders.delivery import deliver_order
@@ -177,6 +179,23 @@ def test_request_that_waited_for_the_deletion_stores_nothing(customer, delete_ac
 
     with pytest.raises(InvalidTokenError):
         save_place(customer.id, uuid4(), request)
+
+
+def test_upload_in_progress_during_the_deletion_stores_no_file(customer, delete_account):
+    photo_directory = get_settings().photo_directory
+    earlier_paths = set(photo_directory.rglob("*.jpg"))
+
+    def delete_during_conversion(_stream):
+        delete_account()
+        return b"photo"
+
+    with (
+        mock.patch("humula.photos.service.convert_to_jpeg", delete_during_conversion),
+        pytest.raises(InvalidTokenError),
+    ):
+        create_photo(customer)
+
+    assert set(photo_directory.rglob("*.jpg")) == earlier_paths
 
 
 def test_photo_file_is_deleted(photo, order_details, delete_account):

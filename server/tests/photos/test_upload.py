@@ -105,3 +105,10 @@ def test_upload_over_the_hourly_limit_is_refused(client, customer, clock):
     response = upload_photo(client, encode_image())
 
     assert (response.status_code, response.headers["Retry-After"]) == (429, "600")
+
+
+def test_unreadable_uploads_count_toward_the_hourly_limit(client):
+    for _ in range(MAX_UPLOADS_PER_WINDOW):
+        upload_photo(client, HEIC_HEADER)
+
+    assert upload_photo(client, encode_image()).status_code == 429
