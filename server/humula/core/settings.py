@@ -6,10 +6,19 @@ from typing import Annotated, Literal, cast
 
 from flask import current_app
 from joserfc.jwk import ECKey
-from pydantic import AfterValidator, Field, PositiveInt, SecretStr, ValidationError
+from pydantic import (
+    AfterValidator,
+    Field,
+    NonNegativeInt,
+    PositiveFloat,
+    PositiveInt,
+    SecretStr,
+    ValidationError,
+)
 from pydantic_settings import BaseSettings
 
 SigningKey = Annotated[SecretStr, Field(min_length=32)]
+BaseUrl = Annotated[str, AfterValidator(lambda url: url.rstrip("/"))]
 
 # Readers of the invoice's QR code disagree on how a longer field states its length.
 MAX_SELLER_NAME_BYTES = 127
@@ -35,14 +44,14 @@ def _validate_private_key(key: SecretStr) -> SecretStr:
 class Settings(BaseSettings):
     # Storage
     database_url: SecretStr
-    database_pool_size: int = 10
+    database_pool_size: PositiveInt = 10
     redis_url: SecretStr
     redis_namespace: str = "humula"
 
     # HTTP
-    public_url: str
+    public_url: BaseUrl
     jwt_secret_key: SigningKey
-    trusted_proxy_count: int = 0
+    trusted_proxy_count: NonNegativeInt = 0
     address_rate_limits_enabled: bool = True
     address_requests_per_minute: PositiveInt = 3000
     log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
@@ -54,7 +63,7 @@ class Settings(BaseSettings):
     mail_username: str = ""
     mail_password: SecretStr = SecretStr("")
     mail_sender: str
-    mail_timeout_seconds: float = 5
+    mail_timeout_seconds: PositiveFloat = 5
     sms_address_template: Annotated[SecretStr, AfterValidator(_validate_address_template)]
     sms_subject: str = ""
 
@@ -64,7 +73,7 @@ class Settings(BaseSettings):
     apple_team_id: str
     apple_key_id: str
     apple_private_key: Annotated[SecretStr, AfterValidator(_validate_private_key)]
-    apple_url: str = "https://appleid.apple.com"
+    apple_url: BaseUrl = "https://appleid.apple.com"
     google_client_id: str
     google_authorization_url: str = "https://accounts.google.com/o/oauth2/v2/auth"
     google_keys_url: str = "https://www.googleapis.com/oauth2/v3/certs"
@@ -72,7 +81,7 @@ class Settings(BaseSettings):
     # Payment provider
     payment_gateway_url: str
     payment_gateway_secret_key: SecretStr
-    payment_gateway_timeout_seconds: float = 8
+    payment_gateway_timeout_seconds: PositiveFloat = 8
     payment_webhook_secret: SigningKey
     payment_tokenizer_url: str
     payment_publishable_key: str
@@ -80,12 +89,12 @@ class Settings(BaseSettings):
 
     # Routing
     valhalla_url: str
-    routing_timeout_seconds: float = Field(default=2, gt=0)
-    routing_traffic_factor: float = Field(default=1.7, gt=0)
+    routing_timeout_seconds: PositiveFloat = 2
+    routing_traffic_factor: PositiveFloat = 1.7
 
     # Drivers
-    offer_radius_meters: int = 25_000
-    position_retention_days: int = 30
+    offer_radius_meters: PositiveInt = 25_000
+    position_retention_days: PositiveInt = 30
 
     # Photos
     photo_directory: Path

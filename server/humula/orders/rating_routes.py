@@ -5,8 +5,7 @@ from apiflask import APIBlueprint
 from humula.core.database import db
 from humula.customers.guards import customer_auth, get_current_customer
 from humula.customers.locking import lock_undeleted_customer
-from humula.orders.access import get_customer_order
-from humula.orders.locking import lock_order
+from humula.orders.locking import lock_customer_order
 from humula.orders.models import Order
 from humula.orders.queries import get_order_detail
 from humula.orders.schemas import OrderDetail
@@ -45,7 +44,7 @@ def record_rating_prompt(order_id: UUID) -> str:
 def _lock_completed_order(order_id: UUID) -> tuple[Order, UUID]:
     """Return the customer's completed order and the id of its driver."""
     customer = lock_undeleted_customer(get_current_customer().id)
-    order = lock_order(get_customer_order(customer.id, order_id).id)
+    order = lock_customer_order(customer.id, order_id)
     if order.status is not OrderStatus.COMPLETED or order.driver_id is None:
         raise RatingNotAllowedError
     return order, order.driver_id

@@ -44,4 +44,4 @@ def find_shared_order(token: str) -> Order | None:
 
 
 def _build_url(link: ShareLink) -> str:
-    return f"{get_settings().public_url.rstrip('/')}/share/{link.token}"
+    return f"{get_settings().public_url}/share/{link.token}"

@@ -8,7 +8,8 @@ from humula.core.database import db
 from humula.core.errors import NotFoundError
 from humula.customers.locking import lock_undeleted_customer
 from humula.orders.access import get_customer_order
-from humula.orders.locking import lock_order
+from humula.orders.locking import lock_customer_order
+from humula.orders.status import INTERNAL_STATUSES
 from humula.photos.service import attach_photos, list_photo_ids
 from humula.support.errors import ReportResolvedError, TooManyReportsError
 from humula.support.models import Report
@@ -19,7 +20,8 @@ MAX_REPORTS_PER_ORDER = 5
 
 def create_report(customer_id: UUID, order_id: UUID, request: ReportRequest) -> Report:
     lock_undeleted_customer(customer_id)
-    lock_order(get_customer_order(customer_id, order_id).id)
+    if lock_customer_order(customer_id, order_id).status in INTERNAL_STATUSES:
+        raise NotFoundError
     reports = list_order_reports(customer_id, order_id)
     for report in reports:
         if report.client_report_id == request.client_report_id:

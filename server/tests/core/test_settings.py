@@ -19,3 +19,19 @@ def test_unusable_sign_in_setting_stops_start_up_and_is_named(monkeypatch, name,
 
     with pytest.raises(SystemExit, match=name):
         load_settings()
+
+
+def test_public_url_loses_its_trailing_slash(monkeypatch):
+    monkeypatch.setenv("PUBLIC_URL", "https://api.humula.test/")
+
+    assert load_settings().public_url == "https://api.humula.test"
+
+
+@pytest.mark.parametrize(
+    "name", ["POSITION_RETENTION_DAYS", "OFFER_RADIUS_METERS", "PAYMENT_GATEWAY_TIMEOUT_SECONDS"]
+)
+def test_zero_limit_stops_start_up_and_is_named(monkeypatch, name):
+    monkeypatch.setenv(name, "0")
+
+    with pytest.raises(SystemExit, match=name):
+        load_settings()

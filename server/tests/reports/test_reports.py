@@ -5,6 +5,7 @@ import pytest
 
 from humula.core.database import db
 from humula.core.settings import get_settings
+from humula.orders.status import OrderStatus
 from tests.support.factories import create_customer, create_order
 from tests.support.photos import create_photo
 
@@ -85,3 +86,9 @@ def test_resolved_report_leaves_the_list_of_operations(app, client, order):
     run_command(app, "resolve", send_report(client, order).json["id"], "--resolution", "Repaired")
 
     assert run_command(app, "list").output == ""
+
+
+def test_order_that_was_never_paid_for_cannot_be_reported(client, customer):
+    order = create_order(customer, status=OrderStatus.ABANDONED)
+
+    assert send_report(client, order).status_code == 404
