@@ -15,13 +15,7 @@ from sqlalchemy import make_url
 
 from dev.stack.environment import REDIS_URL, Ports, Stack, build_database_url
 
-# Under the C locale pg_trgm makes no trigrams of Arabic text.
-CREATE_DATABASE = sql.SQL(
-    "CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8' LC_COLLATE 'C' LC_CTYPE {}"
-)
-FIND_UTF8_LOCALE = """
-    SELECT collctype FROM pg_collation WHERE collctype ~* '^(C|en_US)\\.utf-?8$' ORDER BY 1 LIMIT 1
-"""
+CREATE_DATABASE = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8' LOCALE 'C'")
 
 
 def create_database(database_url: str) -> None:
@@ -29,8 +23,7 @@ def create_database(database_url: str) -> None:
     name = make_url(database_url).database or ""
     with _connect_to_server() as connection:
         if not connection.execute("SELECT FROM pg_database WHERE datname = %s", [name]).rowcount:
-            [(locale,)] = connection.execute(FIND_UTF8_LOCALE).fetchall()
-            connection.execute(CREATE_DATABASE.format(sql.Identifier(name), locale))
+            connection.execute(CREATE_DATABASE.format(sql.Identifier(name)))
 
 
 def delete_redis_keys(namespace: str) -> None:

@@ -21,19 +21,13 @@ class ProcessSpec:
 
 def list_server_processes(stack: Stack) -> list[ProcessSpec]:
     return [
-        # Mail-to-SMS gateway
         _define_stand_in("smtp", "dev.stack.smtp_inbox", LOOPBACK_HOST, stack.ports.smtp),
-        # Sign-in providers
         _define_stand_in("openid", "dev.stack.openid", stack.bind_host, stack.ports.openid),
-        # Payment provider
         _define_stand_in("payments", "test.fake_payments", stack.bind_host, stack.ports.payments),
-        # Routing
         define_valhalla(stack),
-        # The server
         _define_api(stack),
         _define_celery("worker", "--pool=threads", "--concurrency=4", "--without-mingle"),
         _define_celery("beat", f"--schedule={stack.data_directory / 'celerybeat-schedule'}"),
-        # Drivers
         _define_driver_simulator(stack),
     ]
 

@@ -1,14 +1,12 @@
-"""Enable extensions"""
-
-from alembic import op
+"""Start the history"""
 
 revision = "0001"
 down_revision = None
 
 
 def upgrade() -> None:
-    op.execute("CREATE EXTENSION IF NOT EXISTS pg_trgm")
+    pass
 
 
 def downgrade() -> None:
-    op.execute("DROP EXTENSION pg_trgm")
+    pass
