@@ -8,7 +8,7 @@ from humula.core.clock import get_current_time
 from humula.payments.gateway import GatewayRefusedError, GatewayUnavailableError
 
 blueprint = APIBlueprint("audit", __name__, enable_openapi=False, cli_group="payments")
-blueprint.cli.help = "Audit the money."
+blueprint.cli.help = "Audit payments, wallets and invoices."
 
 
 @blueprint.cli.command("audit")

@@ -110,8 +110,7 @@ def _find_repeated_message(
 
 
 def _add_message(sender: Participant, order: Order, request: SendMessageRequest) -> ChatMessage:
-    is_account_deleted = db.session.get_one(Customer, order.customer_id).auth_user_id is None
-    if is_account_deleted or _get_chat_state(order) is ChatState.CLOSED:
+    if _is_customer_deleted(order) or _get_chat_state(order) is ChatState.CLOSED:
         raise ChatClosedError
     if order.driver_id is None:
         raise ChatWithoutDriverError

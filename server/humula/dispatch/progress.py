@@ -12,13 +12,13 @@ from humula.dispatch.errors import (
     DeliveryCodeRequiredError,
     WrongDeliveryCodeError,
 )
+from humula.orders.confirmation import DELIVERY_CODE_LENGTH
 from humula.orders.delivery import deliver_order
 from humula.orders.models import Order
 from humula.orders.status import OrderStatus
 from humula.orders.transitions import change_status
 
 MAX_DELIVERY_CODE_ATTEMPTS = 5
-DELIVERY_CODE_LENGTH = 4
 
 
 def advance_order(

@@ -57,7 +57,7 @@ def find_repeated_payment(
     """Return the payment that `idempotency_key` created, or refuse a request that differs.
 
     A card token or Apple Pay data is not compared: the app stores neither, so its retry after a
-    restart carries a new one.
+    restart carries a new one. Refusing that retry would lead to a new key and a second charge.
     """
     payment = db.session.scalar(
         select(Payment)

@@ -1,12 +1,13 @@
 from pathlib import Path
 
 import click
-from flask import Blueprint
+from apiflask import APIBlueprint
 
 from humula.places.importing.features import UnreadableExtractError, read_features
 from humula.places.importing.service import EmptyExtractError, replace_map
 
-blueprint = Blueprint("place_commands", __name__, cli_group="places")
+blueprint = APIBlueprint("place_commands", __name__, enable_openapi=False, cli_group="places")
+blueprint.cli.help = "Import the searchable map."
 
 
 @blueprint.cli.command("import")

@@ -6,7 +6,7 @@ from apiflask import APIBlueprint
 from flask import Response, render_template, request
 
 from humula.core.database import db
-from humula.core.language import Language, LocalizedText, get_request_language
+from humula.core.language import Language, get_request_language
 from humula.core.rate_limits import limiter
 from humula.drivers.positions import FRESH_POSITION_AGE
 from humula.orders.models import Order
@@ -60,7 +60,7 @@ def _describe_move(order: Order, language: Language) -> dict[str, object]:
         "step_index": list(STEP_TITLES).index(order.status),
         "driver": driver,
         "vehicle_code": vehicle.code,
-        "vehicle_name": LocalizedText(ar=vehicle.name_ar, en=vehicle.name_en).translate(language),
+        "vehicle_name": vehicle.name.translate(language),
         "is_delayed": (tracking.position_age_seconds or 0) > FRESH_POSITION_AGE.total_seconds(),
     }
     if tracking.estimate:
