@@ -2,7 +2,6 @@
 
 import os
 import re
-from argparse import ArgumentParser
 from email import message_from_bytes, policy
 from threading import Event
 from typing import cast
@@ -12,6 +11,7 @@ from aiosmtpd.smtp import SMTP, Envelope, Session
 from redis import Redis
 
 from dev.stack.environment import REDIS_URL
+from dev.stack.serving import build_argument_parser
 
 MESSAGE_LIFETIME_SECONDS = 24 * 60 * 60
 CODE_PATTERN = re.compile(r"\b[0-9]{6}\b")
@@ -46,9 +46,6 @@ class SmsInbox:
 
 
 if __name__ == "__main__":
-    parser = ArgumentParser(description=__doc__)
-    parser.add_argument("--host", required=True)
-    parser.add_argument("--port", type=int, required=True)
-    arguments = parser.parse_args()
+    arguments = build_argument_parser(__doc__).parse_args()
     Controller(SmsInbox(os.environ["REDIS_NAMESPACE"]), arguments.host, arguments.port).start()
     Event().wait()

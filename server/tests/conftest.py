@@ -1,15 +1,14 @@
 """Fixtures of every test: the application on its own database and Redis keys."""
 
 import os
-from threading import Thread
 from unittest import mock
 
 import pytest
 from flask_migrate import upgrade
-from werkzeug.serving import make_server
 
 from dev.stack.environment import build_environment
 from dev.stack.isolation import create_temporary_stack
+from dev.stack.serving import serve_in_thread
 from humula.app import create_app
 from humula.core.settings import load_settings
 from tests.support.client import ApiClient
@@ -76,13 +75,17 @@ def client(app, customer):
     return app.test_client().sign_in(customer)
 
 
+@pytest.fixture
+def other_client(app):
+    """An HTTP client signed in as another customer."""
+    return app.test_client().sign_in(create_customer())
+
+
 @pytest.fixture(scope="session")
 def server_url(app, stack):
     """The address of the application, served from a thread of the test process."""
-    server = make_server("127.0.0.1", stack.ports.api, app, threaded=True)
-    Thread(target=server.serve_forever, daemon=True).start()
-    yield f"http://127.0.0.1:{stack.ports.api}"
-    server.shutdown()
+    with serve_in_thread(app, "127.0.0.1", stack.ports.api):
+        yield f"http://127.0.0.1:{stack.ports.api}"
 
 
 @pytest.fixture

@@ -1,20 +1,18 @@
 """Serves the console from a thread of the launcher."""
 
-import logging
 from collections.abc import Iterator
 from contextlib import contextmanager
-from threading import Thread
 
 from apiflask import APIFlask
 from flask import Flask
 from flask_cors import CORS
-from werkzeug.serving import make_server
 
 from dev.stack.clock import SharedClock
 from dev.stack.console import controls, page, routing, sms, streets
 from dev.stack.console.context import ConsoleContext
 from dev.stack.environment import Stack
 from dev.stack.map_extract import get_extract_path
+from dev.stack.serving import serve_in_thread
 from dev.stack.supervisor import Supervisor
 
 BLUEPRINTS = (
@@ -38,10 +36,5 @@ def serve_console(server_app: Flask, stack: Stack, supervisor: Supervisor) -> It
     # The browser preview reads the streets of its map from the console.
     CORS(console, resources=["/map/.*"])
 
-    logging.getLogger("werkzeug").setLevel(logging.WARNING)
-    server = make_server(stack.bind_host, stack.ports.console, console, threaded=True)
-    Thread(target=server.serve_forever, daemon=True).start()
-    try:
+    with serve_in_thread(console, stack.bind_host, stack.ports.console):
         yield
-    finally:
-        server.shutdown()

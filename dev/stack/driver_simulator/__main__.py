@@ -1,17 +1,16 @@
 import argparse
-import logging
 import time
 from pathlib import Path
 
 import httpx
 from apiflask import APIFlask
 from pydantic import TypeAdapter
-from werkzeug.serving import make_server
 
 from dev.stack.driver_simulator import control
 from dev.stack.driver_simulator.account import DriverAccount
 from dev.stack.driver_simulator.connection import CONNECTION_ERRORS, TIMEOUT_SECONDS
 from dev.stack.driver_simulator.fleet import Fleet
+from dev.stack.serving import build_argument_parser, create_server
 
 RETRY_SECONDS = 0.2
 
@@ -26,14 +25,11 @@ def main() -> None:
     app = APIFlask(__name__, enable_openapi=False)
     app.extensions["fleet"] = fleet
     app.register_blueprint(control.blueprint)
-    logging.getLogger("werkzeug").setLevel(logging.WARNING)
-    make_server(arguments.host, arguments.port, app, threaded=True).serve_forever()
+    create_server(app, arguments.host, arguments.port).serve_forever()
 
 
 def _parse_arguments() -> argparse.Namespace:
-    parser = argparse.ArgumentParser(description="Simulates drivers.")
-    parser.add_argument("--host", required=True)
-    parser.add_argument("--port", required=True, type=int)
+    parser = build_argument_parser("Simulate drivers.")
     parser.add_argument("--api-url", required=True)
     parser.add_argument("--accounts", required=True, type=Path)
     parser.add_argument("--mode", required=True, choices=["automatic", "manual"])

@@ -1,18 +1,11 @@
-import logging
 import os
-from argparse import ArgumentParser
-
-from werkzeug.serving import make_server
 
 from dev.stack.clock import SharedClock
 from dev.stack.openid.issuer import TokenIssuer
 from dev.stack.openid.server import create_openid_app
+from dev.stack.serving import build_argument_parser, create_server
 
-parser = ArgumentParser(description="Serve the OpenID stand-in.")
-parser.add_argument("--host", required=True)
-parser.add_argument("--port", type=int, required=True)
-arguments = parser.parse_args()
+arguments = build_argument_parser("Serve the OpenID stand-in.").parse_args()
 
-logging.getLogger("werkzeug").setLevel(logging.WARNING)
 app = create_openid_app(TokenIssuer(SharedClock(os.environ["REDIS_NAMESPACE"])))
-make_server(arguments.host, arguments.port, app, threaded=True).serve_forever()
+create_server(app, arguments.host, arguments.port).serve_forever()

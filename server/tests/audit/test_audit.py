@@ -13,6 +13,7 @@ from humula.payments.gateway import GatewaySource, GatewaySourceType, get_gatewa
 from humula.payments.models import Payment
 from humula.wallet.models import Wallet, WalletTransaction
 from test.fake_payments import cards
+from tests.support.commands import run_command
 from tests.support.orders import (
     assign_driver,
     book_by_card,
@@ -58,10 +59,6 @@ def create_provider_only_payment(provider, *, capture):
     token = provider.ledger.create_token(cards.APPROVED_VISA)
     source = GatewaySource(GatewaySourceType.CARD_TOKEN, token)
     return get_gateway().create_payment(uuid4(), 5_000, source, capture=capture)
-
-
-def run_audit_command(app, *options):
-    return app.test_cli_runner().invoke(args=["payments", "audit", *options])
 
 
 def test_running_order_is_clean(order_id):
@@ -221,29 +218,29 @@ def test_audit_changes_nothing(client, provider):
     assert db.session.get_one(Payment, payment_id).status == "requires_action"
 
 
-def test_command_succeeds_without_differences(app, top_up):
-    result = run_audit_command(app)
+def test_command_succeeds_without_differences(top_up):
+    result = run_command("payments", "audit")
 
     assert (result.exit_code, result.output) == (0, "No differences.\n")
 
 
-def test_command_fails_on_a_difference(app, top_up):
+def test_command_fails_on_a_difference(top_up):
     corrupt_rows(Wallet, balance_halalas=0)
 
-    assert run_audit_command(app).exit_code == 1
+    assert run_command("payments", "audit").exit_code == 1
 
 
-def test_command_fails_if_the_provider_cannot_be_checked(app, provider, top_up):
+def test_command_fails_if_the_provider_cannot_be_checked(provider, top_up):
     provider.add_fault("fetch", "fail")
 
-    result = run_audit_command(app)
+    result = run_command("payments", "audit")
 
     assert (result.exit_code, "unavailable" in result.output) == (1, True)
 
 
-def test_days_option_skips_older_payments(app, provider, top_up, clock):
+def test_days_option_skips_older_payments(provider, top_up, clock):
     clock.advance(days=2)
 
-    run_audit_command(app, "--days", "1")
+    run_command("payments", "audit", "--days", "1")
 
     assert provider.request_counts["fetch"] == 0

@@ -7,6 +7,7 @@ from sqlalchemy import select
 from humula.auth.models import PhoneCode
 from humula.core.database import db
 from humula.core.settings import get_settings
+from tests.support.client import get_refusal
 from tests.support.concurrency import run_concurrently
 from tests.support.production import run_production_server
 
@@ -14,22 +15,22 @@ PHONE = "+966501234567"
 
 
 @pytest.fixture
-def start(anonymous_client, sms_inbox):
+def request_code(anonymous_client, sms_inbox):
     return lambda phone=PHONE, **options: anonymous_client.post(
         "/auth/phone/start", json={"phone": phone}, **options
     )
 
 
 @pytest.fixture
-def verify(anonymous_client):
+def verify_code(anonymous_client):
     return lambda code, phone=PHONE: anonymous_client.post(
         "/auth/phone/verify", json={"phone": phone, "code": code}
     )
 
 
 @pytest.fixture
-def code(start, sms_inbox):
-    start()
+def code(request_code, sms_inbox):
+    request_code()
     return sms_inbox.find_latest_code(PHONE)
 
 
@@ -47,26 +48,22 @@ def unresponsive_gateway(monkeypatch):
         yield listener
 
 
-def get_refusal(response):
-    return response.status_code, response.json["code"]
-
-
-def test_code_gives_a_token_that_can_create_the_profile(anonymous_client, verify, code):
-    anonymous_client.use_token(verify(code).json["accessToken"])
+def test_code_gives_a_token_that_can_create_the_profile(anonymous_client, verify_code, code):
+    anonymous_client.use_token(verify_code(code).json["accessToken"])
 
     profile = anonymous_client.put("/me", json={"fullName": "Noura", "language": "en"}).json
 
     assert profile["phone"] == PHONE
 
 
-def test_new_user_has_no_profile(verify, code):
-    assert verify(code).json["hasProfile"] is False
+def test_new_user_has_no_profile(verify_code, code):
+    assert verify_code(code).json["hasProfile"] is False
 
 
-def test_returning_user_has_a_profile(customer, start, verify, sms_inbox):
-    start(customer.phone)
+def test_returning_user_has_a_profile(customer, request_code, verify_code, sms_inbox):
+    request_code(customer.phone)
 
-    result = verify(sms_inbox.find_latest_code(customer.phone), customer.phone).json
+    result = verify_code(sms_inbox.find_latest_code(customer.phone), customer.phone).json
 
     assert (result["userId"], result["hasProfile"]) == (str(customer.auth_user_id), True)
 
@@ -86,8 +83,8 @@ def test_returning_user_has_a_profile(customer, start, verify, sms_inbox):
     ],
     ids=ascii,
 )
-def test_every_form_of_a_number_is_the_same_number(start, phone):
-    assert start(phone).json["phone"] == PHONE
+def test_every_form_of_a_number_is_the_same_number(request_code, phone):
+    assert request_code(phone).json["phone"] == PHONE
 
 
 @pytest.mark.parametrize(
@@ -95,82 +92,82 @@ def test_every_form_of_a_number_is_the_same_number(start, phone):
     ["", "50123456", "5012345678", "0112345678", "+971501234567", "५01234567", "501234567@x.test"],
     ids=ascii,
 )
-def test_other_numbers_are_refused(start, phone):
-    assert get_refusal(start(phone)) == (422, "invalid_phone")
+def test_other_numbers_are_refused(request_code, phone):
+    assert get_refusal(request_code(phone)) == (422, "invalid_phone")
 
 
-def test_code_in_arabic_digits_is_accepted(verify, code):
+def test_code_in_arabic_digits_is_accepted(verify_code, code):
     arabic_code = code.translate(str.maketrans("0123456789", "٠١٢٣٤٥٦٧٨٩"))
 
-    assert verify(f"{arabic_code[:3]} {arabic_code[3:]}").status_code == 200
+    assert verify_code(f"{arabic_code[:3]} {arabic_code[3:]}").status_code == 200
 
 
-def test_arabic_message_fits_one_sms(start, sms_inbox):
-    start(headers={"Accept-Language": "ar"})
+def test_arabic_message_fits_one_sms(request_code, sms_inbox):
+    request_code(headers={"Accept-Language": "ar"})
 
     [text] = sms_inbox.list_messages(PHONE)
     assert text.startswith("رمز التحقق")
     assert len(text) <= 70
 
 
-def test_wrong_code_is_refused(verify, wrong_code):
-    assert get_refusal(verify(wrong_code)) == (422, "wrong_code")
+def test_wrong_code_is_refused(verify_code, wrong_code):
+    assert get_refusal(verify_code(wrong_code)) == (422, "wrong_code")
 
 
-def test_code_of_another_phone_is_refused(verify, code):
-    assert verify(code, "+966509999999").status_code == 422
+def test_code_of_another_phone_is_refused(verify_code, code):
+    assert verify_code(code, "+966509999999").status_code == 422
 
 
-def test_code_works_once_under_concurrent_use(verify, code):
-    responses = run_concurrently(lambda: verify(code), lambda: verify(code))
+def test_code_works_once_under_concurrent_use(verify_code, code):
+    responses = run_concurrently(lambda: verify_code(code), lambda: verify_code(code))
 
     assert sorted(response.status_code for response in responses) == [200, 422]
 
 
 @pytest.mark.parametrize(("age_seconds", "expected_status"), [(299, 200), (300, 422)])
-def test_code_expires_after_5_minutes(verify, code, clock, age_seconds, expected_status):
+def test_code_expires_after_5_minutes(verify_code, code, clock, age_seconds, expected_status):
     clock.advance(seconds=age_seconds)
 
-    assert verify(code).status_code == expected_status
+    assert verify_code(code).status_code == expected_status
 
 
 @pytest.mark.parametrize(("attempt_count", "expected_status"), [(4, 200), (5, 422)])
 def test_code_is_invalid_after_5_wrong_attempts(
-    verify, code, wrong_code, attempt_count, expected_status
+    verify_code, code, wrong_code, attempt_count, expected_status
 ):
-    run_concurrently(*[lambda: verify(wrong_code)] * attempt_count)
+    run_concurrently(*[lambda: verify_code(wrong_code)] * attempt_count)
 
-    assert verify(code).status_code == expected_status
+    assert verify_code(code).status_code == expected_status
 
 
-def test_resend_replaces_the_code(start, verify, code, clock, monkeypatch, wrong_code):
+def test_resend_replaces_the_code(request_code, verify_code, code, clock, monkeypatch, wrong_code):
     monkeypatch.setattr("secrets.randbelow", lambda _bound: int(wrong_code))
     clock.advance(seconds=60)
-    start()
+    request_code()
 
-    assert get_refusal(verify(code)) == (422, "wrong_code")
+    assert get_refusal(verify_code(code)) == (422, "wrong_code")
 
 
-def test_resend_within_60_seconds_reports_the_wait(start, code, clock):
+def test_resend_within_60_seconds_reports_the_wait(request_code, code, clock):
     clock.advance(seconds=45)
 
-    response = start("050 123 4567")
+    response = request_code("050 123 4567")
 
     assert (response.status_code, response.headers["Retry-After"]) == (429, "15")
 
 
-def test_concurrent_requests_send_one_message(start, sms_inbox):
-    run_concurrently(start, start, start)
+def test_concurrent_requests_send_one_message(request_code, sms_inbox):
+    run_concurrently(request_code, request_code, request_code)
 
     assert len(sms_inbox.list_messages(PHONE)) == 1
 
 
-def test_sixth_code_in_an_hour_reports_the_wait(start, clock):
+def test_sixth_code_in_an_hour_reports_the_wait(request_code, clock):
     for _ in range(5):
-        start()
+        request_code()
         clock.advance(minutes=2)
 
-    assert start().json["message"].endswith("Try again in 50 min.")
+    assert request_code().json["message"].endswith("Try again in 50 min.")
 
 
 def test_eleventh_code_in_a_minute_from_one_address_reports_the_wait(sms_inbox):
@@ -188,27 +185,27 @@ def test_code_is_not_stored_in_plain_text(code):
     assert db.session.scalars(select(PhoneCode.code_hash)).one() != code
 
 
-def test_code_is_not_logged(start, verify, sms_inbox, caplog, capfd):
+def test_code_is_not_logged(request_code, verify_code, sms_inbox, caplog, capfd):
     caplog.set_level(logging.DEBUG, "humula")
-    start()
+    request_code()
     code = sms_inbox.find_latest_code(PHONE)
 
-    verify(code)
+    verify_code(code)
 
     assert code not in caplog.text + "".join(capfd.readouterr())
 
 
-def test_hanging_gateway_is_reported(start, unresponsive_gateway):
-    assert get_refusal(start()) == (503, "sms_unavailable")
+def test_hanging_gateway_is_reported(request_code, unresponsive_gateway):
+    assert get_refusal(request_code()) == (503, "sms_unavailable")
 
 
-def test_stopped_gateway_is_reported(start, unresponsive_gateway):
+def test_stopped_gateway_is_reported(request_code, unresponsive_gateway):
     unresponsive_gateway.close()
 
-    assert get_refusal(start()) == (503, "sms_unavailable")
+    assert get_refusal(request_code()) == (503, "sms_unavailable")
 
 
-def test_failed_send_does_not_start_the_resend_timer(start, unresponsive_gateway):
-    start()
+def test_failed_send_does_not_start_the_resend_timer(request_code, unresponsive_gateway):
+    request_code()
 
-    assert get_refusal(start()) == (503, "sms_unavailable")
+    assert get_refusal(request_code()) == (503, "sms_unavailable")

@@ -1,11 +1,9 @@
-import json
 import subprocess
 import sys
 from uuid import uuid4
 
 import jwt
 import pytest
-import websocket
 from sqlalchemy import select
 
 from dev.stack.isolation import delete_redis_keys
@@ -14,7 +12,7 @@ from humula.auth.signing import Role, sign_token
 from humula.auth.tasks import delete_expired_credentials
 from humula.core.database import db
 from tests.support.factories import create_token
-from tests.support.sockets import EVENT_TIMEOUT_SECONDS
+from tests.support.raw_socket import read_refusal_code
 
 INVALID_TOKEN_KINDS = ["malformed", "unsigned", "foreign_key", "unknown_id", "expired", "revoked"]
 
@@ -48,17 +46,6 @@ def invalid_token(request, token, clock, sign_out):
     return token
 
 
-def send_handshake(server_url, token):
-    """Return the server's answer, which the Socket.IO client does not expose after a refusal."""
-    url = f"{server_url.replace('http', 'ws')}/socket.io/?EIO=4&transport=websocket"
-    connection = websocket.create_connection(url, EVENT_TIMEOUT_SECONDS)
-    connection.recv()
-    connection.send(f"40{json.dumps({'token': token})}")
-    answer = connection.recv()
-    connection.shutdown()
-    return json.loads(answer[2:])
-
-
 def test_http_refuses_an_invalid_token(anonymous_client, invalid_token):
     response = anonymous_client.use_token(invalid_token).get("/me")
 
@@ -66,7 +53,7 @@ def test_http_refuses_an_invalid_token(anonymous_client, invalid_token):
 
 
 def test_socket_refuses_an_invalid_token(server_url, invalid_token):
-    assert send_handshake(server_url, invalid_token)["data"] == {"code": "invalid_token"}
+    assert read_refusal_code(server_url, invalid_token) == "invalid_token"
 
 
 def test_use_renews_the_token(client, clock):

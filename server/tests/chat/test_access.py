@@ -26,8 +26,8 @@ def request_driver_history(client, driver, order):
     return client.get(f"/driver/orders/{order.id}/messages")
 
 
-def test_another_customer_cannot_read_the_chat(anonymous_client, order):
-    response = anonymous_client.sign_in(create_customer()).get(f"/orders/{order.id}/messages")
+def test_another_customer_cannot_read_the_chat(other_client, order):
+    response = other_client.get(f"/orders/{order.id}/messages")
 
     assert response.status_code == 404
 

@@ -13,9 +13,11 @@ def request_code(anonymous_client, sms_inbox):
 
 
 @pytest.fixture
-def google_client(app, authorize):
+def google_client(app, build_sign_in_body):
     client = app.test_client()
-    client.use_token(client.post("/auth/google", json=authorize("google")).json["accessToken"])
+    client.use_token(
+        client.post("/auth/google", json=build_sign_in_body("google")).json["accessToken"]
+    )
     client.put("/me", json={"fullName": "Noura", "language": "en"})
     return client
 

@@ -4,13 +4,10 @@ from humula.core.database import db
 from humula.orders.status import CUSTOMER_ACTIVE_STATUSES, ENDED_STATUSES
 from humula.payments.service import request_refund
 from test.fake_payments import cards
+from tests.support.client import get_refusal
 from tests.support.concurrency import run_concurrently
 from tests.support.factories import create_driver, create_order
 from tests.support.payments import build_card_source, fund_wallet, post_top_up
-
-
-def get_refusal(response):
-    return response.status_code, response.json["code"]
 
 
 @pytest.mark.parametrize("status", CUSTOMER_ACTIVE_STATUSES)

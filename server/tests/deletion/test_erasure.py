@@ -27,7 +27,7 @@ from humula.places.saved_places import save_place
 from humula.places.schemas import SavedPlaceRequest
 from tests.support.chat import send_as_customer, send_as_driver
 from tests.support.drivers import send_position
-from tests.support.factories import create_customer, create_driver, create_order
+from tests.support.factories import create_driver, create_order
 from tests.support.payments import build_card_source, post_top_up
 from tests.support.photos import create_photo
 
@@ -71,11 +71,11 @@ def photo(customer, order):
 
 
 @pytest.fixture
-def identity_details(client, customer, authorize, sms_inbox):
+def identity_details(client, customer, build_sign_in_body, sms_inbox):
     user = db.session.get_one(AuthUser, customer.auth_user_id)
     user.apple_subject, user.google_subject = "apple-subject", "google-subject"
     db.session.commit()
-    client.post("/auth/apple", json=authorize("apple", user.apple_subject))
+    client.post("/auth/apple", json=build_sign_in_body("apple", user.apple_subject))
     client.post("/auth/phone/start", json={"phone": customer.phone})
     subjects = [user.apple_subject, user.google_subject]
     return [customer.full_name, customer.phone, str(user.id), user.apple_refresh_token, *subjects]
@@ -147,8 +147,8 @@ def test_no_table_holds_a_detail_after_deletion(details, delete_account):
     assert find_details(details) == {}
 
 
-def test_details_of_other_customers_stay(app, details):
-    app.test_client().sign_in(create_customer()).delete("/me")
+def test_details_of_other_customers_stay(other_client, details):
+    other_client.delete("/me")
     purge_deleted_cards()
 
     assert set(find_details(details)) == set(details)

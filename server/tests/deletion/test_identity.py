@@ -10,12 +10,12 @@ from tests.support.factories import create_order, create_token
 
 
 @pytest.fixture
-def sign_in_with_apple(app, authorize, token_issuer):
+def sign_in_with_apple(app, build_sign_in_body, token_issuer):
     token_issuer.active_refresh_tokens.clear()
 
     def create_client():
         client = app.test_client()
-        result = client.post("/auth/apple", json=authorize("apple")).json
+        result = client.post("/auth/apple", json=build_sign_in_body("apple")).json
         return client.use_token(result["accessToken"])
 
     return create_client

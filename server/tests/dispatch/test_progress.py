@@ -1,6 +1,7 @@
 import pytest
 
 from humula.orders.status import OrderStatus
+from tests.support.commands import run_command
 from tests.support.drivers import create_driver_order
 
 STEPS = ["arrived_pickup", "loading", "in_transit", "delivered"]
@@ -22,9 +23,8 @@ def send_status(driver_client, order, status, **fields):
     )
 
 
-def override_code(app, order):
-    arguments = ["dispatch", "override-delivery-code", str(order.id)]
-    return app.test_cli_runner().invoke(args=arguments)
+def override_code(order):
+    return run_command("dispatch", "override-delivery-code", order.id)
 
 
 def test_steps_in_order_complete_the_order(assigned_order, driver_client):
@@ -92,14 +92,14 @@ def test_right_code_is_refused_after_five_wrong_ones(enter_code):
     assert enter_code("7391").json["code"] == "delivery_code_locked"
 
 
-def test_operations_can_override_a_locked_code(app, order_with_code, enter_code):
+def test_operations_can_override_a_locked_code(order_with_code, enter_code):
     for _ in range(5):
         enter_code("0000")
 
-    override_code(app, order_with_code)
+    override_code(order_with_code)
 
     assert (order_with_code.status, order_with_code.payment_status) == ("completed", "captured")
 
 
-def test_override_needs_an_order_in_transit(app, assigned_order):
-    assert "is assigned, expected in_transit" in override_code(app, assigned_order).output
+def test_override_needs_an_order_in_transit(assigned_order):
+    assert "is assigned, expected in_transit" in override_code(assigned_order).output

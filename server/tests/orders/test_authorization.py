@@ -3,7 +3,6 @@ import pytest
 from humula.orders.tasks import abandon_unpaid_orders
 from humula.payments.settlement import settle_open_payments
 from test.fake_payments import cards
-from tests.support.factories import create_customer
 from tests.support.orders import (
     book_by_card,
     create_pending_order,
@@ -164,9 +163,7 @@ def test_late_hold_for_an_abandoned_order_is_released(provider, clock, unverifie
     assert list_holds(provider) == [("voided", 0)]
 
 
-def test_another_customers_order_cannot_be_paid_for(app, provider, order_id):
-    other_client = app.test_client().sign_in(create_customer())
-
+def test_another_customers_order_cannot_be_paid_for(other_client, provider, order_id):
     response = post_authorization(other_client, order_id, build_card_source(provider))
 
     assert (response.status_code, list_holds(provider)) == (404, [])

@@ -4,7 +4,6 @@ from humula.orders.status import OrderStatus
 from humula.orders.tasks import expire_overdue_searches
 from humula.payments.settlement import settle_open_payments
 from test.fake_payments import cards
-from tests.support.factories import create_customer
 from tests.support.orders import (
     TOTAL_HALALAS,
     advance_order,
@@ -132,9 +131,7 @@ def test_unpaid_order_cannot_be_cancelled(client):
     assert response.json["code"] == "invalid_transition"
 
 
-def test_another_customers_order_cannot_be_cancelled(app, wallet_order_id):
-    other_client = app.test_client().sign_in(create_customer())
-
+def test_another_customers_order_cannot_be_cancelled(other_client, wallet_order_id):
     assert post_cancellation(other_client, wallet_order_id).status_code == 404
 
 

@@ -73,8 +73,7 @@ def test_same_key_with_another_body_is_refused(funded_client):
     assert (response.status_code, response.json["code"]) == (409, "idempotency_key_reused")
 
 
-def test_keys_of_different_customers_do_not_collide(app, client):
-    other_client = app.test_client().sign_in(create_customer())
+def test_keys_of_different_customers_do_not_collide(other_client, client):
     other_order = post_order(other_client, key="attempt-1", paymentMethod="card").json
 
     order = post_order(client, key="attempt-1", paymentMethod="card").json

@@ -2,7 +2,7 @@ import pytest
 
 from humula.payments.settlement import settle_open_payments
 from test.fake_payments import cards
-from tests.support.factories import create_customer, create_token
+from tests.support.factories import create_token
 from tests.support.orders import (
     TOTAL_HALALAS,
     book_by_card,
@@ -86,9 +86,8 @@ def test_capture_route_reports_an_unavailable_provider(client, provider, card_or
     assert post_capture(client, card_order_id).status_code == 503
 
 
-def test_capture_route_is_for_the_owner_only(app, card_order_id):
+def test_capture_route_is_for_the_owner_only(other_client, card_order_id):
     deliver_searching_order(card_order_id)
-    other_client = app.test_client().sign_in(create_customer())
 
     assert post_capture(other_client, card_order_id).status_code == 404
 

@@ -14,7 +14,6 @@ from humula.payments.models import PaymentStatus
 from humula.payments.service import list_order_payments, request_capture, request_release
 from humula.payments.transitions import record_gateway_state
 from test.fake_payments import cards
-from tests.support.factories import create_customer
 from tests.support.payments import (
     deliver_webhooks,
     get_provider_payment,
@@ -222,7 +221,5 @@ def test_hold_that_awaits_its_release_reads_as_released(client, hold):
     assert client.get(f"/payments/{hold.id}").json["status"] == "released"
 
 
-def test_another_customer_cannot_read_a_payment(app, hold):
-    other_client = app.test_client().sign_in(create_customer())
-
+def test_another_customer_cannot_read_a_payment(other_client, hold):
     assert other_client.get(f"/payments/{hold.id}").status_code == 404

@@ -9,7 +9,6 @@ from humula.payments.erasure import erase_customer_data
 from humula.payments.models import SavedCard
 from humula.payments.settlement import settle_open_payments
 from test.fake_payments import cards
-from tests.support.factories import create_customer
 from tests.support.payments import build_card_source, deliver_webhooks, post_top_up
 
 
@@ -25,11 +24,6 @@ def list_cards(client):
 def card_id(client, provider):
     top_up_and_save(client, provider)
     return list_cards(client)[0]["id"]
-
-
-@pytest.fixture
-def other_client(app):
-    return app.test_client().sign_in(create_customer())
 
 
 def test_saved_card_is_listed_by_brand_and_last_digits(client, card_id):

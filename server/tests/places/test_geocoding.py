@@ -3,7 +3,7 @@ import pytest
 from humula.core.geo import Coordinates
 from humula.core.language import Language
 from humula.places.geocoding import find_district_label
-from tests.support.maps import name_tags
+from tests.support.maps import build_name_tags
 
 pytestmark = pytest.mark.usefixtures("small_map")
 
@@ -42,8 +42,8 @@ def test_district_outline_outranks_a_nearer_center(import_features, reverse_geoc
     outline = [(24.70, 46.70), (24.70, 46.74), (24.74, 46.74), (24.74, 46.70), (24.70, 46.70)]
     import_features(
         [
-            (name_tags("Al Malaz", "الملز", place="neighbourhood"), *outline),
-            (name_tags("Al Olaya", "العليا", place="neighbourhood"), (24.699, 46.699)),
+            (build_name_tags("Al Malaz", "الملز", place="neighbourhood"), *outline),
+            (build_name_tags("Al Olaya", "العليا", place="neighbourhood"), (24.699, 46.699)),
         ]
     )
 

@@ -71,8 +71,8 @@ def test_link_without_a_location_is_reported(client, link):
 
 
 @pytest.mark.usefixtures("small_map")
-def test_search_names_the_pasted_point(search):
-    assert search("geo:24.7113,46.6744") == ["Kingdom Centre, Al Olaya, Riyadh"]
+def test_search_names_the_pasted_point(search_places):
+    assert search_places("geo:24.7113,46.6744") == ["Kingdom Centre, Al Olaya, Riyadh"]
 
 
 @pytest.mark.parametrize(
@@ -80,5 +80,5 @@ def test_search_names_the_pasted_point(search):
     ["https://maps.google.com/?q=%00%ff", "geo:999,999", "999°N 999°E", "ﷺ" * 1000, "/1,1" * 250],
     ids=["nul", "geo out of range", "angles out of range", "expanding ligature", "many pairs"],
 )
-def test_malformed_location_finds_nothing(search, text):
-    assert search(text) == []
+def test_malformed_location_finds_nothing(search_places, text):
+    assert search_places(text) == []

@@ -1,11 +1,9 @@
 from uuid import uuid4
 
-import pytest
-
 from humula.core.database import db
 from humula.places.erasure import erase_customer_data
 from humula.places.saved_places import MAX_NAMED_PLACE_COUNT
-from tests.support.factories import AQIQ, OLAYA, create_customer
+from tests.support.factories import AQIQ, OLAYA
 
 
 def save_place(client, place_id=None, **fields):
@@ -14,11 +12,6 @@ def save_place(client, place_id=None, **fields):
 
 def list_field(client, field):
     return [place[field] for place in client.get("/saved-places").json["items"]]
-
-
-@pytest.fixture
-def other_client(app):
-    return app.test_client().sign_in(create_customer())
 
 
 def test_home_and_work_are_listed_before_named_places(client):

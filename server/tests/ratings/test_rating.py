@@ -5,7 +5,7 @@ from humula.core.database import db
 from humula.orders.status import OrderStatus
 from humula.ratings.models import Rating
 from tests.support.concurrency import run_concurrently
-from tests.support.factories import create_customer, create_driver, create_order
+from tests.support.factories import create_driver, create_order
 
 
 @pytest.fixture
@@ -71,10 +71,8 @@ def test_order_that_is_not_completed_cannot_be_rated(client, customer, driver):
     assert rate_order(client, order.id, 5).json["code"] == "rating_not_allowed"
 
 
-def test_another_customers_order_cannot_be_rated(app, order):
-    stranger = app.test_client().sign_in(create_customer())
-
-    assert rate_order(stranger, order.id, 1).status_code == 404
+def test_another_customers_order_cannot_be_rated(other_client, order):
+    assert rate_order(other_client, order.id, 1).status_code == 404
 
 
 @pytest.mark.parametrize(("stars", "review_length"), [(0, 0), (6, 0), (None, 0), (5, 501)])

@@ -3,9 +3,9 @@ from uuid import uuid4
 
 import pytest
 
-from humula.core.database import db
 from humula.core.settings import get_settings
 from humula.orders.status import OrderStatus
+from tests.support.commands import run_command
 from tests.support.factories import create_customer, create_order
 from tests.support.photos import create_photo
 
@@ -22,12 +22,6 @@ def send_report(client, order, **overrides):
 
 def list_reports(client, order):
     return client.get(f"/orders/{order.id}/reports").json["items"]
-
-
-def run_command(app, *arguments):
-    result = app.test_cli_runner().invoke(args=["reports", *arguments])
-    db.session.rollback()
-    return result
 
 
 def test_contact_comes_from_the_settings(client):
@@ -66,26 +60,28 @@ def test_another_customers_order_cannot_be_reported(client):
     assert send_report(client, create_order(create_customer())).status_code == 404
 
 
-def test_operations_see_the_description_as_text(app, client, order):
+def test_operations_see_the_description_as_text(client, order):
     send_report(client, order, description="مكسور\n\x1b[2J")
 
-    [line] = run_command(app, "list").output.splitlines()
+    [line] = run_command("reports", "list").output.splitlines()
 
     assert json.loads(line)["description"] == "مكسور\n\x1b[2J"
 
 
-def test_customer_sees_the_resolution(app, client, order):
+def test_customer_sees_the_resolution(client, order):
     report_id = send_report(client, order).json["id"]
 
-    run_command(app, "resolve", report_id, "--resolution", "We will pay for the repair.")
+    run_command("reports", "resolve", report_id, "--resolution", "We will pay for the repair.")
 
     assert list_reports(client, order)[0]["resolution"] == "We will pay for the repair."
 
 
-def test_resolved_report_leaves_the_list_of_operations(app, client, order):
-    run_command(app, "resolve", send_report(client, order).json["id"], "--resolution", "Repaired")
+def test_resolved_report_leaves_the_list_of_operations(client, order):
+    run_command(
+        "reports", "resolve", send_report(client, order).json["id"], "--resolution", "Repaired"
+    )
 
-    assert run_command(app, "list").output == ""
+    assert run_command("reports", "list").output == ""
 
 
 def test_order_that_was_never_paid_for_cannot_be_reported(client, customer):

@@ -26,3 +26,7 @@ class ApiClient(FlaskClient):
             # The test's own rows must show what the request changed.
             db.session.expire_all()
         return response
+
+
+def get_refusal(response):
+    return response.status_code, response.json.get("code")

@@ -1,11 +1,12 @@
 """Small OpenStreetMap files, imported by the real command."""
 
 import osmium
-from flask import current_app
 from osmium.osm.mutable import Node, Way
 
+from tests.support.commands import run_command
 
-def name_tags(name_en, name_ar, **tags):
+
+def build_name_tags(name_en, name_ar, **tags):
     return {"name": name_ar, "name:en": name_en, **tags}
 
 
@@ -26,4 +27,4 @@ def write_extract(path, features):
 
 
 def run_import(path):
-    return current_app.test_cli_runner().invoke(args=["places", "import", str(path)])
+    return run_command("places", "import", path)

@@ -4,13 +4,12 @@ Its webhooks are held until `deliver_webhooks`. No Celery worker runs in these t
 calls `run_settlement` in place of the queued jobs.
 """
 
-from threading import Thread
 from uuid import uuid4
 
 import pytest
 from flask import current_app
-from werkzeug.serving import make_server
 
+from dev.stack.serving import serve_in_thread
 from humula.core.database import db, lock_row
 from humula.core.settings import get_settings, load_settings
 from humula.customers.models import Customer
@@ -36,12 +35,8 @@ def running_provider(stack):
     )
     secret_key = settings.payment_gateway_secret_key.get_secret_value()
     provider = FakeProvider(settings.payment_gateway_url, secret_key, webhooks)
-    server = make_server(
-        "127.0.0.1", stack.ports.payments, create_fake_app(provider), threaded=True
-    )
-    Thread(target=server.serve_forever, daemon=True).start()
-    yield provider
-    server.shutdown()
+    with serve_in_thread(create_fake_app(provider), "127.0.0.1", stack.ports.payments):
+        yield provider
 
 
 @pytest.fixture

@@ -22,3 +22,10 @@ def send_handshake(connection, token, namespace="/"):
     connection.send(f"{CONNECT_PACKET}{namespace},{json.dumps({'token': token})}")
     reply = connection.recv()
     return json.loads(reply[reply.index("{") :])
+
+
+def read_refusal_code(server_url, token, namespace="/"):
+    connection = open_raw_socket(server_url)
+    reply = send_handshake(connection, token, namespace)
+    connection.shutdown()
+    return reply["data"]["code"]

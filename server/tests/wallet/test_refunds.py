@@ -3,6 +3,7 @@ import pytest
 from humula.core.database import db
 from humula.payments.settlement import settle_open_payments
 from humula.wallet.service import debit_wallet, get_balance, has_pending_refund, refund_to_wallet
+from tests.support.commands import run_command
 from tests.support.factories import create_order
 from tests.support.payments import deliver_webhooks, fund_wallet
 
@@ -18,12 +19,12 @@ def add_top_ups(provider, customer, clock):
 
 
 @pytest.fixture
-def run_settle_command(app, customer):
-    def run_command(amount_halalas, reference="transfer-1"):
-        options = ["--halalas", str(amount_halalas), "--reference", reference]
-        return app.test_cli_runner().invoke(args=["wallet", "settle", str(customer.id), *options])
+def run_settle_command(customer):
+    def run_settle_command(amount_halalas, reference="transfer-1"):
+        options = ["--halalas", amount_halalas, "--reference", reference]
+        return run_command("wallet", "settle", customer.id, *options)
 
-    return run_command
+    return run_settle_command
 
 
 def spend_balance(customer, amount_halalas):

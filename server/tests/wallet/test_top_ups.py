@@ -2,7 +2,7 @@ import pytest
 
 from humula.payments.settlement import settle_open_payments
 from test.fake_payments import cards
-from tests.support.factories import create_customer, create_token
+from tests.support.factories import create_token
 from tests.support.payments import (
     build_apple_pay_source,
     build_card_source,
@@ -13,7 +13,7 @@ from tests.support.payments import (
 )
 
 
-def start_verified_top_up(client, provider, number=cards.THREE_D_SECURE, amount_halalas=10_000):
+def start_unverified_top_up(client, provider, number=cards.THREE_D_SECURE, amount_halalas=10_000):
     return post_top_up(client, amount_halalas, build_card_source(provider, number)).json["payment"]
 
 
@@ -77,7 +77,7 @@ def test_amount_past_a_limit_never_reaches_the_provider(client, provider, amount
 
 def test_cap_counts_pending_top_ups(client, customer, provider):
     fund_wallet(provider, customer, 200_000)
-    start_verified_top_up(client, provider, amount_halalas=200_000)
+    start_unverified_top_up(client, provider, amount_halalas=200_000)
 
     response = post_top_up(client, 100_001, build_card_source(provider))
 
@@ -87,14 +87,14 @@ def test_cap_counts_pending_top_ups(client, customer, provider):
 
 
 def test_top_up_stays_pending_until_verified(client, provider):
-    payment = start_verified_top_up(client, provider)
+    payment = start_unverified_top_up(client, provider)
 
     assert payment["verificationUrl"].startswith(provider.public_url)
     assert read_wallet(client) == (0, ["pending"])
 
 
 def test_return_url_does_not_decide_a_payment(client, provider):
-    payment = start_verified_top_up(client, provider)
+    payment = start_unverified_top_up(client, provider)
 
     page = client.get(f"/webhooks/payments/return?id={payment['id']}&status=captured")
 
@@ -102,7 +102,7 @@ def test_return_url_does_not_decide_a_payment(client, provider):
 
 
 def test_reading_a_verified_payment_credits_it(client, provider):
-    payment = start_verified_top_up(client, provider)
+    payment = start_unverified_top_up(client, provider)
     provider.finish_verification(payment["id"])
 
     client.get(f"/payments/{payment['id']}")
@@ -111,7 +111,7 @@ def test_reading_a_verified_payment_credits_it(client, provider):
 
 
 def test_decline_after_verification_fails_the_top_up(client, provider):
-    payment = start_verified_top_up(client, provider, cards.THREE_D_SECURE_DECLINED)
+    payment = start_unverified_top_up(client, provider, cards.THREE_D_SECURE_DECLINED)
     provider.finish_verification(payment["id"])
 
     deliver_webhooks(provider)
@@ -120,7 +120,7 @@ def test_decline_after_verification_fails_the_top_up(client, provider):
 
 
 def test_abandoned_verification_fails_without_a_webhook(client, provider):
-    start_verified_top_up(client, provider)
+    start_unverified_top_up(client, provider)
     provider.expire_verifications()
 
     settle_open_payments()
@@ -164,8 +164,7 @@ def test_same_key_with_another_method_is_refused(client, provider):
     assert response.status_code == 409
 
 
-def test_keys_of_different_customers_do_not_collide(app, client, provider):
-    other_client = app.test_client().sign_in(create_customer())
+def test_keys_of_different_customers_do_not_collide(other_client, client, provider):
     post_top_up(other_client, 5_000, build_card_source(provider), key="attempt-1")
 
     post_top_up(client, 10_000, build_card_source(provider), key="attempt-1")
@@ -225,7 +224,7 @@ def test_transactions_are_paged_newest_first(client, customer, provider, clock):
 
 
 def test_confirmation_reaches_the_socket(client, customer, provider, connect_socket):
-    payment = start_verified_top_up(client, provider)
+    payment = start_unverified_top_up(client, provider)
     socket = connect_socket(create_token(customer))
     provider.finish_verification(payment["id"])
 
@@ -238,13 +237,13 @@ def test_confirmation_reaches_the_socket(client, customer, provider, connect_soc
 def test_unfinished_verifications_count_toward_the_failure_limit(client, provider, monkeypatch):
     monkeypatch.setattr("humula.payments.limits.MAX_FAILED_PAYMENT_COUNT", 2)
     for _ in range(2):
-        start_verified_top_up(client, provider)
+        start_unverified_top_up(client, provider)
 
     assert post_top_up(client, 1_000, build_card_source(provider)).status_code == 429
 
 
 def test_verification_that_the_provider_lost_fails_the_top_up(client, provider, clock):
-    start_verified_top_up(client, provider)
+    start_unverified_top_up(client, provider)
     provider.ledger.payments.clear()
     clock.advance(minutes=10)
 
