@@ -43,7 +43,7 @@ def create_temporary_stack() -> Iterator[Stack]:
                 database_url=build_database_url(name),
                 redis_namespace=name,
                 data_directory=Path(directory),
-                ports=_find_free_ports(),
+                ports=_assign_free_ports(),
                 automatic_drivers=False,
             )
     finally:
@@ -52,14 +52,18 @@ def create_temporary_stack() -> Iterator[Stack]:
             connection.execute(sql.SQL("DROP DATABASE {} (FORCE)").format(sql.Identifier(name)))
 
 
+def find_free_ports(count: int) -> list[int]:
+    with ExitStack() as listeners:
+        return [
+            listeners.enter_context(socket.create_server(("127.0.0.1", 0))).getsockname()[1]
+            for _ in range(count)
+        ]
+
+
 def _connect_to_server() -> psycopg.Connection:
     return psycopg.connect(build_database_url("postgres"), autocommit=True)
 
 
-def _find_free_ports() -> Ports:
-    with ExitStack() as listeners:
-        ports = {
-            field.name: listeners.enter_context(socket.create_server(("127.0.0.1", 0)))
-            for field in fields(Ports)
-        }
-        return Ports(**{name: listener.getsockname()[1] for name, listener in ports.items()})
+def _assign_free_ports() -> Ports:
+    names = [field.name for field in fields(Ports)]
+    return Ports(**dict(zip(names, find_free_ports(len(names)), strict=True)))

@@ -2,6 +2,7 @@
 
 import sys
 from dataclasses import dataclass
+from pathlib import Path
 
 from dev.stack.environment import LOOPBACK_HOST, REPOSITORY_DIRECTORY, Stack
 from dev.stack.map_extract import get_extract_path
@@ -49,6 +50,12 @@ def define_valhalla(stack: Stack) -> ProcessSpec:
         f"--cache={REPOSITORY_DIRECTORY / '.data' / 'routing_tiles'}",
     ]
     return ProcessSpec("valhalla", command, stack.ports.valhalla)
+
+
+def define_redis(port: int, directory: Path) -> ProcessSpec:
+    """A Redis that tests may kill. It saves nothing, so it restarts empty."""
+    options = ["--bind", LOOPBACK_HOST, "--port", str(port), "--dir", str(directory), "--save", ""]
+    return ProcessSpec("redis", ["redis-server", *options], port)
 
 
 def _define_stand_in(name: str, module: str, host: str, port: int, *options: str) -> ProcessSpec:

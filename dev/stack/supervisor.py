@@ -1,11 +1,14 @@
 """Starts, restarts and stops child processes."""
 
+import os
+import signal
 import socket
 import subprocess
 import sys
 import time
 from collections.abc import Callable
 from threading import RLock
+from typing import TextIO
 
 import httpx
 
@@ -30,7 +33,8 @@ def _is_url_answering(url: str) -> bool:
 
 
 class Supervisor:
-    def __init__(self, specs: list[ProcessSpec]) -> None:
+    def __init__(self, specs: list[ProcessSpec], output: TextIO = sys.stderr) -> None:
+        self._output = output
         self._specs = {spec.name: spec for spec in specs}
         self._processes: dict[str, subprocess.Popen[bytes]] = {}
         # The console stops and starts processes from its own threads.
@@ -45,10 +49,21 @@ class Supervisor:
                 spec.command,
                 cwd=REPOSITORY_DIRECTORY,
                 stdin=None if spec.interactive else subprocess.DEVNULL,
-                stdout=None if spec.interactive else sys.stderr,
+                stdout=None if spec.interactive else self._output,
+                stderr=None if spec.interactive else self._output,
                 # Ctrl-C then reaches only the supervisor, which stops the processes itself.
                 start_new_session=not spec.interactive,
             )
+
+    def send_signal(self, name: str, signal_number: signal.Signals) -> None:
+        """Signal a process that is not interactive, together with its children."""
+        with self._lock:
+            os.killpg(self._processes[name].pid, signal_number)
+
+    def kill_process(self, name: str) -> None:
+        with self._lock:
+            self.send_signal(name, signal.SIGKILL)
+            self._processes.pop(name).wait()
 
     def stop_processes(self, *names: str) -> None:
         with self._lock:
