@@ -75,6 +75,7 @@ HANDLER_MODULES = (
 
 PERIODIC_TASK_INTERVALS: dict[str, timedelta] = {
     "humula.orders.tasks.expire_overdue_searches": timedelta(seconds=2),
+    "humula.core.outbox.publish_overdue_events": timedelta(seconds=5),
     "humula.orders.tasks.abandon_unpaid_orders": timedelta(minutes=1),
     "humula.payments.settlement.settle_open_payments": timedelta(seconds=15),
     "humula.payments.cards.purge_deleted_cards": timedelta(minutes=5),

@@ -3,6 +3,7 @@
 import enum
 import logging
 from collections.abc import Callable
+from contextlib import suppress
 from datetime import datetime
 from typing import Annotated, Any, ClassVar, TypeVar
 from uuid import UUID, uuid4
@@ -10,6 +11,7 @@ from uuid import UUID, uuid4
 from flask import Flask
 from flask_sqlalchemy import SQLAlchemy
 from sqlalchemy import DateTime, Enum, MetaData, Text, event, make_url
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import DeclarativeBase, Session, SessionTransaction, mapped_column
 
 from humula.core.clock import get_current_time
@@ -60,6 +62,7 @@ def configure_database(app: Flask, settings: Settings) -> None:
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "pool_size": settings.database_pool_size,
         "pool_timeout": CONNECT_TIMEOUT_SECONDS,
+        "pool_pre_ping": True,
         "hide_parameters": True,
         "connect_args": {
             "connect_timeout": CONNECT_TIMEOUT_SECONDS,
@@ -70,6 +73,8 @@ def configure_database(app: Flask, settings: Settings) -> None:
         },
     }
     db.init_app(app)
+    # Teardown functions run in reverse order, so this precedes Flask-SQLAlchemy's.
+    app.teardown_appcontext(_close_session)
 
 
 def lock_row(model: type[ModelT], primary_key: object) -> ModelT:
@@ -80,27 +85,43 @@ def lock_row(model: type[ModelT], primary_key: object) -> ModelT:
     )
 
 
+def get_transaction_state() -> dict[str, Any]:
+    """Return a dictionary that is discarded when the transaction ends."""
+    state: dict[str, Any] = db.session.info.setdefault("transaction_state", {})
+    return state
+
+
 def run_after_commit(callback: Callable[[], object]) -> None:
     """Run `callback` once the transaction commits, and never if it rolls back.
 
     The callback cannot use the session. Its failure is logged and does not fail the request,
     because the change is already durable.
     """
-    db.session.info.setdefault("commit_callbacks", []).append(callback)
+    get_transaction_state().setdefault("commit_callbacks", []).append(callback)
 
 
 @event.listens_for(Session, "after_commit")
-def _run_commit_callbacks(session: Session) -> None:
-    if session.in_nested_transaction():
+def _record_commit(session: Session) -> None:
+    if not session.in_nested_transaction():
+        session.info["is_committed"] = True
+
+
+@event.listens_for(Session, "after_transaction_end")
+def _run_commit_callbacks(session: Session, transaction: SessionTransaction) -> None:
+    """Unlike in `after_commit`, the connection is back in the pool while a callback waits."""
+    if transaction.parent is not None:
         return
-    for callback in session.info.pop("commit_callbacks", []):
+    state = session.info.pop("transaction_state", {})
+    if not session.info.pop("is_committed", False):
+        return
+    for callback in state.get("commit_callbacks", []):
         try:
             callback()
         except Exception:
             logger.exception("An after-commit callback failed")
 
 
-@event.listens_for(Session, "after_transaction_end")
-def _discard_commit_callbacks(session: Session, transaction: SessionTransaction) -> None:
-    if transaction.parent is None:
-        session.info.pop("commit_callbacks", None)
+def _close_session(_error: BaseException | None) -> None:
+    """A ROLLBACK that fails on a lost connection must not replace the response with a 500."""
+    with suppress(OperationalError):
+        db.session.remove()

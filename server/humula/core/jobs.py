@@ -25,7 +25,12 @@ def configure_jobs(
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_namespace}:jobs:",
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
+            "socket_timeout": REDIS_TIMEOUT_SECONDS,
+            # For a publisher's connection; a worker follows `broker_connection_max_retries`.
+            "max_retries": 0,
         },
+        # Opened on demand. With the default of 10, requests queue behind each other's timeouts.
+        broker_pool_limit=1_000,
         broker_connection_max_retries=None,
         task_ignore_result=True,
         worker_hijack_root_logger=False,

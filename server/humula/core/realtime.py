@@ -9,9 +9,9 @@ from flask_socketio import SocketIO
 from gevent import monkey
 from pydantic import ValidationError
 
-from humula.core.database import run_after_commit
 from humula.core.error_handlers import STORAGE_ERRORS
 from humula.core.errors import ApiError, InternalError, InvalidInputError, ServiceUnavailableError
+from humula.core.outbox import OutboxEvent, enqueue_event
 from humula.core.schemas import Schema
 from humula.core.settings import Settings
 from humula.core.socket_manager import SocketManager
@@ -39,7 +39,7 @@ def configure_realtime(app: Flask, settings: Settings) -> None:
         # gunicorn's gevent worker patches the standard library; Celery and commands do not.
         async_mode="gevent" if monkey.is_module_patched("socket") else "threading",
         client_manager=SocketManager(
-            settings.redis_url.get_secret_value(), channel=f"{settings.redis_namespace}:socket"
+            app.extensions["redis"], channel=f"{settings.redis_namespace}:socket"
         ),
         # Without long polling, the load balancer needs no sticky sessions.
         transports=["websocket"],
@@ -53,10 +53,7 @@ def configure_realtime(app: Flask, settings: Settings) -> None:
 
 def close_all_sockets() -> None:
     """Drop this process's connections, so that their clients reconnect to another process."""
-    engine = socketio.server.eio  # type: ignore[attr-defined]  # The stubs omit `server`.
-    for connection in list(engine.sockets.values()):
-        # Without `abort` a client is told that the server ended its session, and stays away.
-        connection.close(wait=False, abort=True)
+    socketio.server.manager.close_local_sockets()  # type: ignore[attr-defined]  # Not in the stubs.
 
 
 def build_room_name(recipient_id: UUID) -> str:
@@ -66,12 +63,19 @@ def build_room_name(recipient_id: UUID) -> str:
 
 def emit_to_customer(customer_id: UUID, event: ServerEvent) -> None:
     """Send `event` to the customer's sockets when the transaction commits."""
-    run_after_commit(lambda: emit_event(event, CUSTOMER_NAMESPACE, customer_id))
+    _emit_after_commit(event, CUSTOMER_NAMESPACE, customer_id)
 
 
 def emit_to_driver(driver_id: UUID, event: ServerEvent) -> None:
     """Send `event` to the driver's sockets when the transaction commits."""
-    run_after_commit(lambda: emit_event(event, DRIVER_NAMESPACE, driver_id))
+    _emit_after_commit(event, DRIVER_NAMESPACE, driver_id)
+
+
+def _emit_after_commit(event: ServerEvent, namespace: str, recipient_id: UUID) -> None:
+    room, payload = build_room_name(recipient_id), event.model_dump(mode="json")
+    enqueue_event(
+        OutboxEvent(name=event.event_name, namespace=namespace, room=room, payload=payload)
+    )
 
 
 def emit_event(event: ServerEvent, namespace: str, recipient_id: UUID) -> None:

@@ -125,6 +125,16 @@ def upgrade() -> None:
         )
 
     op.create_table(
+        "outbox_events",
+        sa.Column("id", sa.BigInteger(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("namespace", sa.Text(), nullable=False),
+        sa.Column("room", sa.Text(), nullable=False),
+        sa.Column("payload", sa.JSON(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbox_events")),
+    )
+    op.create_table(
         "phone_codes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("phone", sa.Text(), nullable=False),
@@ -1087,6 +1097,7 @@ def downgrade() -> None:
         batch_op.drop_index(batch_op.f("ix_phone_codes_phone"))
 
     op.drop_table("phone_codes")
+    op.drop_table("outbox_events")
     with op.batch_alter_table("map_places", schema=None) as batch_op:
         batch_op.drop_index(
             "ix_map_places_village_location",
