@@ -59,9 +59,9 @@ class SocketManager(PubSubManager):  # type: ignore[misc]  # python-socketio shi
         has_gap = False
         while True:
             try:
-                with self._redis.pubsub() as subscription:  # type: ignore[no-untyped-call]
+                with self._redis.pubsub() as subscription:
                     subscription.subscribe(self.channel)
-                    for message in subscription.listen():
+                    for message in subscription.listen():  # type: ignore[no-untyped-call]
                         if message["type"] == "message":
                             yield message["data"]
                         elif message["type"] == "subscribe" and has_gap:

@@ -12,7 +12,8 @@ from tests.support.raw_socket import open_raw_socket, send_handshake
 
 class RedisServer:
     def __init__(self, directory, channel):
-        self.port, self.channel = find_closed_port(), channel
+        self.port = find_closed_port()
+        self.channel = channel
         self.url = f"redis://127.0.0.1:{self.port}"
         self.client = Redis.from_url(self.url)
         self.supervisor = Supervisor([define_redis(self.port, directory)])
@@ -41,14 +42,22 @@ def server(app, redis_server):
         yield running_server
 
 
+@pytest.fixture
 def open_socket(server, customer):
-    connection = open_raw_socket(server.url)
-    assert "sid" in send_handshake(connection, create_token(customer))
-    return connection
+    connections = []
+
+    def connect():
+        connections.append(open_raw_socket(server.url))
+        assert "sid" in send_handshake(connections[-1], create_token(customer))
+        return connections[-1]
+
+    yield connect
+    for connection in connections:
+        connection.shutdown()
 
 
-def test_restart_closes_the_sockets_that_may_have_missed_events(server, redis_server, customer):
-    connection = open_socket(server, customer)
+def test_restart_closes_the_sockets_that_may_have_missed_events(open_socket, redis_server):
+    connection = open_socket()
 
     redis_server.restart()
 
@@ -56,11 +65,11 @@ def test_restart_closes_the_sockets_that_may_have_missed_events(server, redis_se
     assert opcode == websocket.ABNF.OPCODE_CLOSE
 
 
-def test_reconnected_socket_receives_events_of_other_processes(server, redis_server, customer):
-    first_connection = open_socket(server, customer)
+def test_reconnected_socket_receives_events_of_other_processes(open_socket, redis_server, customer):
+    first_connection = open_socket()
     redis_server.restart()
     first_connection.recv_data()
-    connection = open_socket(server, customer)
+    connection = open_socket()
 
     manager = SocketManager(redis_server.client, redis_server.channel)
     manager.emit_batch("driver:location", "/", [(str(customer.id), {"heading": 90})])
