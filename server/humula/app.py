@@ -14,6 +14,7 @@ from humula.core.clock import Clock, read_system_clock
 from humula.core.database import configure_database, db
 from humula.core.error_handlers import register_error_handlers
 from humula.core.jobs import configure_jobs
+from humula.core.json_provider import PydanticJsonProvider
 from humula.core.logs import register_request_logging
 from humula.core.openapi import configure_openapi
 from humula.core.rate_limits import configure_rate_limits
@@ -91,6 +92,7 @@ PERIODIC_TASK_INTERVALS: dict[str, timedelta] = {
 def create_app(settings: Settings, clock: Clock = read_system_clock) -> APIFlask:
     app = APIFlask("humula", title="Humula API", version="1.0.0", docs_path=None)
     app.extensions.update(settings=settings, clock=clock)
+    app.json = PydanticJsonProvider(app)
     app.config["MAX_CONTENT_LENGTH"] = MAX_BODY_BYTES
 
     for module_name in HANDLER_MODULES:

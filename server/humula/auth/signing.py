@@ -1,6 +1,7 @@
 """JWTs. Each names a database row, which decides whether the token is still valid."""
 
 from enum import StrEnum
+from functools import lru_cache
 from uuid import UUID
 
 from flask import Flask
@@ -10,6 +11,9 @@ from jwt import PyJWTError
 
 from humula.core.errors import ForbiddenError, InvalidTokenError
 from humula.core.settings import Settings
+
+# About 12 MB per process.
+CLAIM_CACHE_SIZE = 20_000
 
 
 class Role(StrEnum):
@@ -28,11 +32,17 @@ def sign_token(token_id: UUID, role: Role) -> str:
 
 
 def read_token_id(token: str, expected_role: Role) -> UUID:
-    try:
-        claims = decode_token(token)
-        token_id, role = UUID(claims["sub"]), Role(claims["role"])
-    except (PyJWTError, JWTExtendedException, KeyError, ValueError):
-        raise InvalidTokenError from None
+    token_id, role = _verify_claims(token)
     if role is not expected_role:
         raise ForbiddenError
     return token_id
+
+
+# A JWT has no expiry of its own, so its signature needs one check. Failures are not cached.
+@lru_cache(CLAIM_CACHE_SIZE)
+def _verify_claims(token: str) -> tuple[UUID, Role]:
+    try:
+        claims = decode_token(token)
+        return UUID(claims["sub"]), Role(claims["role"])
+    except (PyJWTError, JWTExtendedException, KeyError, ValueError):
+        raise InvalidTokenError from None

@@ -1,11 +1,11 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select, update
+from sqlalchemy import bindparam, func, select, update
 
 from humula.chat.errors import ChatClosedError, ChatWithoutDriverError, ClientMessageIdConflictError
-from humula.chat.models import ChatMessage
-from humula.chat.participants import Participant
+from humula.chat.models import ChatMessage, ChatRole
+from humula.chat.participants import Participant, build_readable_filter
 from humula.chat.schemas import (
     ChatState,
     Message,
@@ -17,7 +17,7 @@ from humula.chat.schemas import (
 from humula.core.clock import get_current_time
 from humula.core.database import db
 from humula.core.errors import RateLimitedError
-from humula.core.pagination import PageQuery, fetch_page
+from humula.core.pagination import PageQuery, Paginator
 from humula.core.realtime import ServerEvent, emit_to_customer, emit_to_driver
 from humula.customers.models import Customer
 from humula.orders.locking import lock_order
@@ -29,13 +29,25 @@ MAX_MESSAGES_PER_WINDOW = 60
 # JavaScript dates have millisecond precision.
 MIN_MESSAGE_INTERVAL = timedelta(milliseconds=1)
 
+_MESSAGES_BY_ROLE = {
+    role: Paginator(
+        select(ChatMessage.__table__).where(
+            build_readable_filter(role, bindparam("reader_id"), bindparam("order_id"))
+        ),
+        ChatMessage.sent_at,
+        ChatMessage.id,
+    )
+    for role in ChatRole
+}
+
 
 def list_messages(reader: Participant, order_id: UUID, query: PageQuery) -> MessagePage:
     order = reader.get_order(order_id)
-    statement = select(ChatMessage).where(reader.build_message_filter(order))
-    rows, next_cursor = fetch_page(statement, ChatMessage.sent_at, ChatMessage.id, query)
-    items = [Message.model_validate(row) for row in rows]
-    return MessagePage(items=items, next_cursor=next_cursor, state=_get_chat_state(order))
+    paginator = _MESSAGES_BY_ROLE[reader.role]
+    rows, next_cursor = paginator.fetch_page(query, reader_id=reader.id, order_id=order.id)
+    return MessagePage.model_validate(
+        {"items": rows, "next_cursor": next_cursor, "state": _get_chat_state(order)}
+    )
 
 
 def send_message(sender: Participant, request: SendMessageRequest) -> Message:

@@ -2,18 +2,16 @@
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
 from datetime import datetime
-from typing import TypeVar
+from typing import Any
 from uuid import UUID
 
 from pydantic import AwareDatetime, Field, TypeAdapter
-from sqlalchemy import Select, tuple_
+from sqlalchemy import Integer, Select, bindparam, tuple_
 from sqlalchemy.orm import InstrumentedAttribute
 
 from humula.core.database import db
 from humula.core.errors import InvalidInputError
 from humula.core.schemas import Schema
-
-RowT = TypeVar("RowT")
 
 _cursor_adapter = TypeAdapter(tuple[AwareDatetime, UUID])
 
@@ -23,22 +21,47 @@ class PageQuery(Schema):
     limit: int = Field(default=20, ge=1, le=100)
 
 
-def fetch_page(
-    statement: Select[RowT],
-    time_column: InstrumentedAttribute[datetime],
-    id_column: InstrumentedAttribute[UUID],
-    query: PageQuery,
-) -> tuple[list[RowT], str | None]:
-    """Return one page of `statement` and the cursor of the next page, if there is one."""
-    if query.cursor:
-        statement = statement.where(tuple_(time_column, id_column) < _decode_cursor(query.cursor))
-    statement = statement.order_by(time_column.desc(), id_column.desc()).limit(query.limit + 1)
-    rows = list(db.session.scalars(statement))
-    if len(rows) <= query.limit:
-        return rows, None
-    last_row = rows[query.limit - 1]
-    position = (getattr(last_row, time_column.key), getattr(last_row, id_column.key))
-    return rows[: query.limit], urlsafe_b64encode(_cursor_adapter.dump_json(position)).decode()
+class Paginator:
+    """Pages through a select of columns, among them `time_column` and `id_column`.
+
+    Create one per statement, at import: building a statement costs as much as running it. Rows
+    are dictionaries, because ORM objects would dominate the time of a request.
+    """
+
+    def __init__(
+        self,
+        statement: Select[*tuple[Any, ...]],
+        time_column: InstrumentedAttribute[datetime],
+        id_column: InstrumentedAttribute[UUID],
+    ) -> None:
+        self._time_key, self._id_key = time_column.key, id_column.key
+        self._first_page = statement.order_by(time_column.desc(), id_column.desc()).limit(
+            bindparam("row_count", type_=Integer)
+        )
+        cursor = tuple_(
+            bindparam("cursor_time", type_=time_column.type),
+            bindparam("cursor_id", type_=id_column.type),
+        )
+        self._later_page = self._first_page.where(tuple_(time_column, id_column) < cursor)
+
+    def fetch_page(
+        self, query: PageQuery, **parameters: object
+    ) -> tuple[list[dict[str, Any]], str | None]:
+        """Return one page, and the cursor of the next page if there is one."""
+        if query.cursor:
+            parameters["cursor_time"], parameters["cursor_id"] = _decode_cursor(query.cursor)
+        statement = self._later_page if query.cursor else self._first_page
+        result = db.session.execute(statement, parameters | {"row_count": query.limit + 1})
+        keys = list(result.keys())
+        rows = [dict(zip(keys, row, strict=True)) for row in result.all()]
+        if len(rows) <= query.limit:
+            return rows, None
+        last_row = rows[query.limit - 1]
+        return rows[: query.limit], _encode_cursor(last_row[self._time_key], last_row[self._id_key])
+
+
+def _encode_cursor(time: datetime, row_id: UUID) -> str:
+    return urlsafe_b64encode(_cursor_adapter.dump_json((time, row_id))).decode()
 
 
 def _decode_cursor(cursor: str) -> tuple[datetime, UUID]:

@@ -35,8 +35,7 @@ def list_orders(query: PageQuery) -> OrderPage:
 @blueprint.output(ActiveOrder)
 def get_active_order() -> ActiveOrder:
     """Get the order that is between `searching` and `delivered`, if there is one."""
-    order = queries.find_active_order(get_current_customer().id)
-    return ActiveOrder(order=queries.build_order_detail(order) if order else None)
+    return ActiveOrder(order=queries.find_active_order_detail(get_current_customer().id))
 
 
 @blueprint.get("/orders/<uuid:order_id>")

@@ -5,7 +5,7 @@ from typing import IO
 from uuid import UUID
 
 from flask import Response, send_file
-from sqlalchemy import bindparam, delete, select
+from sqlalchemy import Select, SQLColumnExpression, bindparam, delete, select
 
 from humula.core.clock import get_current_time
 from humula.core.database import db
@@ -20,14 +20,21 @@ MAX_UPLOADS_PER_WINDOW = 30
 UPLOAD_WINDOW = timedelta(hours=1)
 CACHE_DURATION = timedelta(days=1)
 
-_PHOTO_IDS = (
-    select(PhotoAttachment.photo_id)
-    .where(
-        PhotoAttachment.order_id == bindparam("order_id"),
-        PhotoAttachment.report_id.is_not_distinct_from(bindparam("report_id")),
+
+def select_photo_ids(
+    order_id: SQLColumnExpression[UUID], report_id: SQLColumnExpression[UUID] | None = None
+) -> Select[UUID]:
+    return (
+        select(PhotoAttachment.photo_id)
+        .where(
+            PhotoAttachment.order_id == order_id,
+            PhotoAttachment.report_id.is_not_distinct_from(report_id),
+        )
+        .order_by(PhotoAttachment.position)
     )
-    .order_by(PhotoAttachment.position)
-)
+
+
+_PHOTO_IDS = select_photo_ids(bindparam("order_id"), bindparam("report_id"))
 
 
 def save_photo(customer_id: UUID, stream: IO[bytes]) -> Photo:

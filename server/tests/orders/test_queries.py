@@ -77,7 +77,7 @@ def test_active_order_equals_its_detail(client, assigned_order):
 
 
 @pytest.mark.parametrize(
-    ("path", "expected_count"), [("/orders", 2), ("/orders/active", 3), ("/orders/{order_id}", 3)]
+    ("path", "expected_count"), [("/orders", 2), ("/orders/active", 2), ("/orders/{order_id}", 2)]
 )
 def test_query_count_with_authentication_is_fixed(
     client, customer, clock, assigned_order, path, expected_count
