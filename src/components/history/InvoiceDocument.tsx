@@ -3,7 +3,6 @@ import { Image } from 'expo-image';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
 
 import { Divider, Text } from '@/components/ui';
 import { colors, radii, spacing } from '@/constants/theme';
@@ -11,6 +10,8 @@ import { formatAmount } from '@/features/format/amount';
 import { convertToRiyadhTime } from '@/features/format/dates';
 import { isolateLeftToRight } from '@/features/text/direction';
 import type { TaxInvoice } from '@/store/api/generated';
+
+import { QrCode } from './QrCode';
 
 type FieldName = 'number' | 'date' | 'vatNumber' | 'taxable' | 'vat' | 'total';
 
@@ -58,7 +59,7 @@ export function InvoiceDocument({ invoice, ref }: { invoice: TaxInvoice; ref: Re
       <Field {...translateField('vat')} value={formatAmount(invoice.vatHalalas)} />
       <Field {...translateField('total')} value={formatAmount(invoice.totalHalalas)} isTotal />
       <View accessible role="img" aria-label={t('invoice.qrCode')} style={styles.centered}>
-        <QRCode value={invoice.qrCode} size={168} quietZone={spacing.lg} />
+        <QrCode value={invoice.qrCode} size={168} />
       </View>
     </View>
   );

@@ -4,7 +4,6 @@ import {
   PaymentRequest,
   SupportedNetworkEnum,
 } from '@rnw-community/react-native-payments';
-import { Platform } from 'react-native';
 
 import type { ApplePayRequest, ApplePayService } from '../payments';
 
@@ -34,7 +33,6 @@ function isCancellation(error: unknown): boolean {
 
 export const nativeApplePay: ApplePayService = {
   async isAvailable(merchantId) {
-    if (Platform.OS !== 'ios') return false;
     // The module can check the device only through a request, whose total it then ignores.
     const request = buildRequest({ merchantId, merchantName: merchantId, amountHalalas: 100 });
     return request.canMakePayment();
