@@ -37,7 +37,7 @@ def check_balances() -> Iterator[str]:
 
 
 def check_deleted_accounts() -> Iterator[str]:
-    """A top-up that was given up as lost can still succeed after its account is deleted."""
+    """A top-up can succeed after its account is deleted, and its refund can be refused."""
     statement = (
         select(Wallet.customer_id, Wallet.balance_halalas)
         .join(Customer, Customer.id == Wallet.customer_id)

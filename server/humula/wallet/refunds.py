@@ -29,7 +29,7 @@ class BalanceRefund:
 def refund_balance(customer_id: UUID) -> BalanceRefund:
     """Refund the top-ups, newest first. What none of them can take stays in the balance."""
     lock_row(Customer, customer_id)
-    payments = _debit_refundable_balance(customer_id)
+    payments = debit_refundable_balance(customer_id)
     db.session.commit()
     for payment in payments[:MAX_INLINE_REFUND_COUNT]:
         if not settle_payment(payment.id):
@@ -57,7 +57,8 @@ def record_manual_payout(customer_id: UUID, amount_halalas: int, reference: str)
     return True
 
 
-def _debit_refundable_balance(customer_id: UUID) -> list[Payment]:
+def debit_refundable_balance(customer_id: UUID) -> list[Payment]:
+    """Request the refunds and return their payments. The caller locks the customer and commits."""
     statement = (
         select(Payment)
         .where(

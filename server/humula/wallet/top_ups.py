@@ -7,12 +7,14 @@ from sqlalchemy import select
 from humula.core.database import db
 from humula.core.money import format_amount
 from humula.customers.locking import lock_undeleted_customer
+from humula.customers.models import Customer
 from humula.payments.models import Payment, PaymentStatus
 from humula.payments.schemas import PaymentSource
 from humula.payments.service import create_payment, find_repeated_payment, submit_payment
 from humula.payments.transitions import payment_status_changed
 from humula.wallet.errors import TopUpAmountError, WalletCapError
 from humula.wallet.models import TransactionStatus, TransactionType, WalletTransaction
+from humula.wallet.refunds import debit_refundable_balance
 from humula.wallet.service import get_totals, save_transaction
 
 MIN_TOP_UP_HALALAS = 1_000
@@ -75,3 +77,6 @@ def _apply_top_up_result(payment: Payment) -> None:
     )
     transaction = db.session.scalars(statement.execution_options(populate_existing=True)).one()
     save_transaction(transaction, _TRANSACTION_STATUSES[payment.status])
+    # A top-up that was given up as lost can succeed after its account was deleted.
+    if db.session.get_one(Customer, payment.customer_id).auth_user_id is None:
+        debit_refundable_balance(payment.customer_id)
