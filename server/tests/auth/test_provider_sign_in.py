@@ -1,4 +1,3 @@
-import socket
 from unittest.mock import Mock
 from urllib.parse import parse_qs, urlsplit
 
@@ -10,6 +9,7 @@ from cryptography.hazmat.primitives.asymmetric import rsa
 from humula.core.settings import get_settings
 from tests.support.client import get_refusal
 from tests.support.concurrency import run_concurrently
+from tests.support.production import find_closed_port
 
 for_each_provider = pytest.mark.parametrize("provider", ["apple", "google"])
 REJECTION = (401, "provider_token_rejected")
@@ -18,12 +18,6 @@ REJECTION = (401, "provider_token_rejected")
 @pytest.fixture
 def sign_in(anonymous_client):
     return lambda provider, body: anonymous_client.post(f"/auth/{provider}", json=body)
-
-
-@pytest.fixture
-def closed_url():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return f"http://127.0.0.1:{listener.getsockname()[1]}"
 
 
 @pytest.fixture(scope="module")
@@ -172,8 +166,8 @@ def test_unknown_key_ids_cause_one_refetch(sign_in, build_sign_in_body, foreign_
     assert (refusals, fetch.call_count) == ([REJECTION] * 3, 1)
 
 
-def test_unreachable_keys_are_reported(sign_in, build_sign_in_body, monkeypatch, closed_url):
-    monkeypatch.setattr(get_settings(), "google_keys_url", closed_url)
+def test_unreachable_keys_are_reported(sign_in, build_sign_in_body, monkeypatch):
+    monkeypatch.setattr(get_settings(), "google_keys_url", f"http://127.0.0.1:{find_closed_port()}")
 
     assert get_refusal(sign_in("google", build_sign_in_body("google"))) == (
         503,

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.factories import create_driver_token, create_token
+from tests.support.factories import create_token
 
 
 @pytest.fixture
@@ -11,8 +11,3 @@ def order(assigned_order):
 @pytest.fixture
 def customer_socket(connect_socket, customer):
     return connect_socket(create_token(customer))
-
-
-@pytest.fixture
-def driver_socket(connect_socket, driver):
-    return connect_socket(create_driver_token(driver), "/driver")

@@ -24,6 +24,14 @@ def server_without_redis(app):
         yield running_server
 
 
+@pytest.fixture
+def exhausted_server(server_without_redis):
+    """Its count is in the process, so it may be left from an earlier test."""
+    for _ in range(REQUEST_LIMIT):
+        send_request(server_without_redis, "203.0.113.1")
+    return server_without_redis
+
+
 def send_request(server, forwarded_for, path="/me"):
     return server.http.get(path, headers={"X-Forwarded-For": forwarded_for})
 
@@ -66,10 +74,13 @@ def test_probes_are_not_limited(server):
     assert send_request(server, "203.0.113.1", "/health/ready").status_code == 200
 
 
-def test_limit_applies_without_redis_and_ignores_the_header_without_a_proxy(server_without_redis):
-    exhaust_limit(server_without_redis, "203.0.113.1")
+def test_limit_applies_without_redis(exhausted_server):
+    assert send_request(exhausted_server, "203.0.113.1").status_code == 429
 
-    assert send_request(server_without_redis, "203.0.113.2").status_code == 429
+
+def test_forwarded_address_is_ignored_without_a_proxy(exhausted_server):
+
+    assert send_request(exhausted_server, "203.0.113.2").status_code == 429
 
 
 def test_server_without_redis_is_not_ready(server_without_redis):

@@ -3,7 +3,7 @@ from datetime import datetime
 from humula.invoices.qr_code import encode_qr_code
 
 
-def test_published_vector():
+def test_encoding_equals_the_published_vector():
     issued_at = datetime.fromisoformat("2022-04-25T15:30:00Z")
 
     assert encode_qr_code("Bobs Records", "310122393500003", issued_at, 100_000, 15_000) == (

@@ -172,3 +172,15 @@ def test_wallet_source_is_refused_for_a_new_order(funded_client):
     response = post_authorization(funded_client, create_pending_order(funded_client), WALLET_SOURCE)
 
     assert (response.json["code"], read_balance(funded_client)) == ("payment_not_due", 20_000)
+
+
+def test_hold_that_the_provider_voids_during_the_move_leaves_the_order_unpaid(
+    client, provider, card_order_id
+):
+    [hold] = provider.ledger.payments.values()
+    provider.ledger.void_payment(hold)
+    deliver_webhooks(provider)
+
+    deliver_searching_order(card_order_id)
+
+    assert read_statuses(client, card_order_id) == ("delivered", "failed")

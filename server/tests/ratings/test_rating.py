@@ -5,12 +5,7 @@ from humula.core.database import db
 from humula.orders.status import OrderStatus
 from humula.ratings.models import Rating
 from tests.support.concurrency import run_concurrently
-from tests.support.factories import create_driver, create_order
-
-
-@pytest.fixture
-def driver():
-    return create_driver()
+from tests.support.factories import create_order
 
 
 @pytest.fixture

@@ -58,5 +58,10 @@ def driver_client(create_driver_client, driver):
 
 
 @pytest.fixture
+def driver_socket(connect_socket, driver):
+    return connect_socket(create_driver_token(driver), "/driver")
+
+
+@pytest.fixture
 def assigned_order(customer, driver):
     return create_driver_order(customer, driver)

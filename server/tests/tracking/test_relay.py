@@ -22,15 +22,9 @@ from tests.support.drivers import (
 from tests.support.factories import (
     create_customer,
     create_driver,
-    create_driver_token,
     create_token,
     save_row,
 )
-
-
-@pytest.fixture
-def driver_socket(driver, connect_socket):
-    return connect_socket(create_driver_token(driver), "/driver")
 
 
 def count_locations():

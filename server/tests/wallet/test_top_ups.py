@@ -250,3 +250,16 @@ def test_verification_that_the_provider_lost_fails_the_top_up(client, provider, 
     settle_open_payments()
 
     assert read_wallet(client) == (0, ["failed"])
+
+
+def test_top_up_that_succeeds_after_being_given_up_is_credited(client, provider, clock):
+    provider.add_fault("create", "drop_reply")
+    post_top_up(client, 10_000, build_card_source(provider))
+    _, late_payment = provider.ledger.payments.popitem()
+    clock.advance(minutes=10)
+    settle_open_payments()
+    provider.ledger.payments[late_payment.id] = late_payment
+
+    deliver_webhooks(provider)
+
+    assert read_wallet(client) == (10_000, ["succeeded"])
