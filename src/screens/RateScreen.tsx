@@ -15,12 +15,12 @@ import {
   Text,
   TextField,
 } from '@/components/ui';
+import { MAX_REVIEW_LENGTH } from '@/constants/textLimits';
 import { getErrorMessage } from '@/features/errors/apiError';
 import { extractFirstName } from '@/features/text/names';
 import { useRate } from '@/hooks/history/useRate';
 import type { ScreenProps } from '@/navigation/types';
 
-const MAX_REVIEW_LENGTH = 500;
 const VERDICTS = ['none', 'terrible', 'poor', 'good', 'veryGood', 'excellent'] as const;
 
 export function RateScreen({ route }: ScreenProps<'Rate'>) {

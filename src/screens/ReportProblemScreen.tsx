@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { DiscardDialog } from '@/components/app/DiscardDialog';
 import { PhotoPicker } from '@/components/photos/PhotoPicker';
 import { Button, Chip, Notice, Screen, Section, TextField } from '@/components/ui';
+import { MAX_REPORT_LENGTH } from '@/constants/textLimits';
 import { spacing } from '@/constants/theme';
 import { getErrorMessage } from '@/features/errors/apiError';
 import { useReportProblem } from '@/hooks/help/useReportProblem';
 import type { ScreenProps } from '@/navigation/types';
 
 const CATEGORIES = ['damage', 'missing_item', 'not_delivered', 'extra_charge', 'other'] as const;
-const MAX_DESCRIPTION_LENGTH = 1_000;
 
 export function ReportProblemScreen({ route }: ScreenProps<'ReportProblem'>) {
   const { t } = useTranslation();
@@ -46,7 +46,7 @@ export function ReportProblemScreen({ route }: ScreenProps<'ReportProblem'>) {
         multiline
         showCounter
         minHeight={120}
-        maxLength={MAX_DESCRIPTION_LENGTH}
+        maxLength={MAX_REPORT_LENGTH}
         value={form.description}
         onChangeText={form.setDescription}
       />

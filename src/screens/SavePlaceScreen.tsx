@@ -4,7 +4,7 @@ import { DiscardDialog } from '@/components/app/DiscardDialog';
 import { PickerLayout } from '@/components/places/PickerLayout';
 import { PinSummary } from '@/components/places/PinSummary';
 import { Notice, TextField } from '@/components/ui';
-import { MAX_PLACE_NAME_LENGTH } from '@/features/places/savedPlaces';
+import { MAX_PLACE_NAME_LENGTH } from '@/constants/textLimits';
 import { useSavePlace } from '@/hooks/places/useSavePlace';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -26,7 +26,7 @@ export function SavePlaceScreen({ route }: ScreenProps<'SavePlace'>) {
         action={{
           label: t('places.saved.save'),
           // A saved place keeps its label, so it waits for the address.
-          disabled: !isOnline || problem !== undefined || pin.isAddressLoading,
+          disabled: !isOnline || problem !== undefined || pin.isAddressLoading || pin.isNoteTooLong,
           busy: form.isSaving,
           onPress: form.save,
         }}

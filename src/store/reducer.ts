@@ -4,8 +4,8 @@ import { persistApiCache, persistSlice } from './persistence';
 import { bookingDraftSlice } from './slices/bookingDraft';
 import { chatOutboxSlice } from './slices/chatOutbox';
 import { chatThreadsSlice, latestThreadsTransform } from './slices/chatThreads';
-import { driverPositionSlice } from './slices/driverPosition';
 import { deviceLocationSlice } from './slices/deviceLocation';
+import { driverPositionSlice } from './slices/driverPosition';
 import { networkSlice } from './slices/network';
 import { notificationPermissionSlice } from './slices/notificationPermission';
 import { paymentsSlice } from './slices/payments';
@@ -17,19 +17,16 @@ export function createRootReducer() {
     api: persistApiCache(),
     bookingDraft: persistSlice('bookingDraft', bookingDraftSlice.reducer),
     chatOutbox: persistSlice('chatOutbox', chatOutboxSlice.reducer),
-    chatThreads: persistSlice('chatThreads', chatThreadsSlice.reducer, {
-      transforms: [latestThreadsTransform],
-    }),
+    chatThreads: persistSlice('chatThreads', chatThreadsSlice.reducer, [latestThreadsTransform]),
     driverPosition: driverPositionSlice.reducer,
     deviceLocation: deviceLocationSlice.reducer,
     network: networkSlice.reducer,
     notificationPermission: persistSlice(
       'notificationPermission',
       notificationPermissionSlice.reducer,
-      { whitelist: ['wasRequested'] },
     ),
     payments: persistSlice('payments', paymentsSlice.reducer),
-    session: persistSlice('session', sessionSlice.reducer, { whitelist: ['ownerId'] }),
+    session: persistSlice('session', sessionSlice.reducer),
     settings: persistSlice('settings', settingsSlice.reducer),
   });
 }

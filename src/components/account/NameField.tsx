@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice, TextField } from '@/components/ui';
+import { MAX_NAME_LENGTH } from '@/constants/textLimits';
 import type { useNameForm } from '@/hooks/account/useNameForm';
-
-const MAX_NAME_LENGTH = 100;
 
 export function NameField({ form }: { form: ReturnType<typeof useNameForm> }) {
   const { t } = useTranslation();

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, TextInput, View } from 'react-native';
 
 import { Button, Chip, Footer, IconButton, Text } from '@/components/ui';
+import { MAX_MESSAGE_LENGTH } from '@/constants/textLimits';
 import { colors, MAX_FONT_SCALE, sizes, spacing, typography } from '@/constants/theme';
-import { MAX_MESSAGE_LENGTH } from '@/features/chat/messageBody';
 import { detectDirection } from '@/features/text/direction';
 import { useComposer } from '@/hooks/chat/useComposer';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -82,7 +82,6 @@ function QuickReplies(props: { replies: string[]; onChoose: (reply: string) => v
   );
 }
 
-/** The field has no `maxLength`, which would cut a pasted text without a word. */
 function LengthCounter({ characterCount }: { characterCount: number }) {
   const { t } = useTranslation();
   const isTooLong = characterCount > MAX_MESSAGE_LENGTH;

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, Card, Chip, Divider, Notice, Text, TextField } from '@/components/ui';
+import { MAX_REASON_LENGTH } from '@/constants/textLimits';
 import { spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';
 import { formatCountdown } from '@/features/orders/deadlines';
@@ -9,8 +10,6 @@ import { CANCELLATION_REASONS, useCancellation } from '@/hooks/orders/useCancell
 import type { CancellationTerms, OrderDetail } from '@/store/api/generated';
 
 import { AmountRow } from './PriceBreakdown';
-
-const MAX_REASON_LENGTH = 200;
 
 interface CancellationFormProps {
   order: OrderDetail;
@@ -69,7 +68,7 @@ export function CancellationForm({ order, terms }: CancellationFormProps) {
         label={
           feeHalalas > 0 ? t('cancellation.confirmWithFee', { fee }) : t('cancellation.confirm')
         }
-        disabled={!isOnline}
+        disabled={!cancellation.canCancel}
         busy={cancellation.isCancelling}
         onPress={cancellation.cancelOrder}
       />

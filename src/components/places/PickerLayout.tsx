@@ -5,8 +5,9 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonProps, Header, Panel, TextField } from '@/components/ui';
+import { MAX_NOTE_LENGTH } from '@/constants/textLimits';
 import { colors, spacing } from '@/constants/theme';
-import { MAX_NOTE_LENGTH, type Pin } from '@/features/places/stops';
+import type { Pin } from '@/features/places/stops';
 import type { PlaceSearch } from '@/hooks/places/usePlaceSearch';
 
 import { PickerMap, type PickerMapProps } from './PickerMap';

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { IconButton, TextField } from '@/components/ui';
+import { MAX_QUERY_LENGTH } from '@/constants/textLimits';
 import { colors, spacing } from '@/constants/theme';
 import type { PlaceSearch } from '@/hooks/places/usePlaceSearch';
 
 /** Long enough for a pasted message with a link. */
-const MAX_QUERY_LENGTH = 1000;
 
 export function SearchField({ search }: { search: PlaceSearch }) {
   const { t } = useTranslation();

@@ -3,8 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Text } from '@/components/ui';
 import { colors, radii, spacing } from '@/constants/theme';
-import { countSecondsUntil, formatCountdown } from '@/features/orders/deadlines';
-import { type ServerTimeSample, useServerTime } from '@/hooks/orders/useServerTime';
+import {
+  convertToDeviceTime,
+  formatCountdown,
+  type ServerTimeSample,
+} from '@/features/orders/deadlines';
+import { useSecondsUntil } from '@/hooks/app/useSecondsUntil';
 import type { VehicleCode } from '@/store/api/generated';
 
 interface SearchProgressProps extends ServerTimeSample {
@@ -21,8 +25,8 @@ export function SearchProgress({
   ...sample
 }: SearchProgressProps) {
   const { t } = useTranslation();
-  const remainingSeconds = countSecondsUntil(expiresAt, useServerTime(sample));
-  const totalSeconds = countSecondsUntil(expiresAt, Date.parse(startedAt));
+  const remainingSeconds = useSecondsUntil(convertToDeviceTime(expiresAt, sample));
+  const totalSeconds = (Date.parse(expiresAt) - Date.parse(startedAt)) / 1_000;
   const elapsedPercent = 100 * (1 - remainingSeconds / totalSeconds);
   const countdown = formatCountdown(remainingSeconds);
   return (

@@ -1,7 +1,9 @@
 import { type ReactNode, type Ref, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors, MAX_FONT_SCALE, radii, sizes, spacing, typography } from '@/constants/theme';
+import { countCharacters } from '@/features/text/length';
 import { useLanguage } from '@/i18n/useLanguage';
 
 import { Icon, type IconName } from './Icon';
@@ -19,6 +21,8 @@ interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   trailing?: ReactNode;
   error?: string;
   hint?: string;
+  /** A longer text shows an error. It is never cut, so the form must refuse to send it. */
+  maxLength?: number;
   /** Shows the length out of `maxLength`. */
   showCounter?: boolean;
   /** For phone numbers, card numbers and amounts, which never mirror. */
@@ -37,17 +41,21 @@ export function TextField({
   icon,
   leading,
   trailing,
-  error,
+  error: formError,
   hint,
+  maxLength = Infinity,
   showCounter,
   leftToRight,
   prominent,
   minHeight = sizes.button - 2,
   ...inputProps
 }: TextFieldProps) {
+  const { t } = useTranslation();
   const [isFocused, setIsFocused] = useState(false);
   const isLayoutMirrored = useLanguage().direction === 'rtl';
   const direction = isLayoutMirrored && !leftToRight ? 'rtl' : 'ltr';
+  const characterCount = countCharacters(inputProps.value);
+  const error = characterCount > maxLength ? t('common.tooLong', { maxLength }) : formError;
   const note = error ?? hint;
   return (
     <View style={styles.container}>
@@ -87,13 +95,13 @@ export function TextField({
             inputProps.onBlur?.(event);
           }}
         />
-        {showCounter && inputProps.value.length > 0 && (
+        {showCounter && characterCount > 0 && (
           <Text
             variant="caption"
             color="textSecondary"
             style={inputProps.multiline && styles.counter}
           >
-            {`${inputProps.value.length}/${inputProps.maxLength}`}
+            {`${characterCount}/${maxLength}`}
           </Text>
         )}
         {trailing}

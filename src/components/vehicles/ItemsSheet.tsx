@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { PhotoPicker } from '@/components/photos/PhotoPicker';
 import { Button, Sheet, TextField } from '@/components/ui';
+import { MAX_ITEM_DESCRIPTION_LENGTH } from '@/constants/textLimits';
 import type { PhotoUploads } from '@/hooks/photos/usePhotoUploads';
-
-const MAX_DESCRIPTION_LENGTH = 500;
 
 interface DescriptionProps {
   description: string;
@@ -39,7 +38,7 @@ function DescriptionField({ description, onDescriptionChange }: DescriptionProps
       label={t('vehicles.items.description')}
       placeholder={t('vehicles.items.placeholder')}
       value={text}
-      maxLength={MAX_DESCRIPTION_LENGTH}
+      maxLength={MAX_ITEM_DESCRIPTION_LENGTH}
       minHeight={96}
       multiline
       showCounter

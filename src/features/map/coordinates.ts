@@ -25,8 +25,15 @@ export function formatCoordinates({ lat, lng }: Coordinates): string {
 
 const METERS_PER_DEGREE = 111_195;
 
-/** Treats the ground as flat, which is exact to a few metres across a city. */
-export function calculateDistanceMeters(origin: Coordinates, destination: Coordinates): number {
-  const east = (destination.lng - origin.lng) * Math.cos((origin.lat * Math.PI) / 180);
-  return Math.hypot(destination.lat - origin.lat, east) * METERS_PER_DEGREE;
+/** In metres. Treats the ground as flat, which is exact to a few metres across a city. */
+export function measureOffset(origin: Coordinates, point: Coordinates) {
+  return {
+    east: (point.lng - origin.lng) * METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180),
+    north: (point.lat - origin.lat) * METERS_PER_DEGREE,
+  };
+}
+
+export function calculateDistanceMeters(origin: Coordinates, point: Coordinates): number {
+  const { east, north } = measureOffset(origin, point);
+  return Math.hypot(east, north);
 }

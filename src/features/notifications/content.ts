@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { LocalNotification } from '@/services/notifications';
 import type { Message, OrderStatusEvent } from '@/store/api/generated';
 
-import { getOrderScreen } from '../orders/status';
+import { getLiveOrderScreen } from '../orders/status';
 
 export const getChatNotificationId = (orderId: string) => `chat-${orderId}`;
 
@@ -26,8 +26,7 @@ export function describeStatusChange(
     title: t(`notifications.changes.${changeName}.title`),
     body: t(`notifications.changes.${changeName}.body`),
     channel: { id: 'orders', name: t('notifications.channels.orders') },
-    // Searching offers the retry of an expired order.
-    target: { orderId, screen: status === 'expired' ? 'Searching' : getOrderScreen(status) },
+    target: { orderId, screen: getLiveOrderScreen(status) },
   };
 }
 

@@ -23,3 +23,8 @@ export function getOrderScreen(status: OrderStatus): 'Searching' | 'Tracking' | 
   if (status === 'searching') return 'Searching';
   return DELIVERY_STEPS.includes(status) && status !== 'delivered' ? 'Tracking' : 'OrderDetail';
 }
+
+/** For an order that the customer is following: Searching also offers the retry after expiry. */
+export function getLiveOrderScreen(status: OrderStatus) {
+  return status === 'expired' ? 'Searching' : getOrderScreen(status);
+}

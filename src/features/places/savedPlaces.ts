@@ -2,8 +2,6 @@ import type { TFunction } from 'i18next';
 
 import type { SavedPlaceEntry } from '@/store/api/generated';
 
-export const MAX_PLACE_NAME_LENGTH = 40;
-
 /** The kinds of which a customer has at most one. */
 export const FIXED_PLACE_KINDS = ['home', 'work'] as const;
 

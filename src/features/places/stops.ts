@@ -12,7 +12,6 @@ export interface Pin extends Coordinates {
 
 export const OTHER_STOP = { pickup: 'dropoff', dropoff: 'pickup' } as const;
 export const MIN_STOP_DISTANCE_METERS = 200;
-export const MAX_NOTE_LENGTH = 200;
 
 export function areStopsTooClose(first: Coordinates, second: Coordinates): boolean {
   return calculateDistanceMeters(first, second) < MIN_STOP_DISTANCE_METERS;

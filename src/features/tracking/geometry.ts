@@ -1,22 +1,7 @@
-/** Geometry within a city, where the Earth can be treated as flat. */
-import type { Coordinates } from '@/features/map/coordinates';
+import { type Coordinates, measureOffset } from '@/features/map/coordinates';
 
 export interface Pose extends Coordinates {
   heading: number;
-}
-
-const METERS_PER_DEGREE = 111_195;
-
-function measureOffset(origin: Coordinates, point: Coordinates) {
-  return {
-    east: (point.lng - origin.lng) * METERS_PER_DEGREE * Math.cos((origin.lat * Math.PI) / 180),
-    north: (point.lat - origin.lat) * METERS_PER_DEGREE,
-  };
-}
-
-export function calculateDistanceMeters(origin: Coordinates, point: Coordinates): number {
-  const { east, north } = measureOffset(origin, point);
-  return Math.hypot(east, north);
 }
 
 function calculateSegmentDistance(point: Coordinates, start: Coordinates, end: Coordinates) {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
 import { getErrorMessage } from '@/features/errors/apiError';
-import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { useDisabledReason } from '@/hooks/app/useDisabledReason';
 import type { DeletionBlockers } from '@/store/api/generated';
 import { useDeleteAccountMutation, useGetDeletionBlockersQuery } from '@/store/api/profileApi';
 import { useAppDispatch } from '@/store/hooks';
@@ -20,7 +20,6 @@ function hasBlocker(blockers: DeletionBlockers): boolean {
 export function useAccountDeletion() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const isOnline = useIsOnline();
   const query = useGetDeletionBlockersQuery(undefined, {
     pollingInterval: POLLING_INTERVAL_MS,
     skipPollingIfUnfocused: true,
@@ -37,16 +36,11 @@ export function useAccountDeletion() {
     dispatch(signedOut());
   }
 
-  function getDisabledReason(): string | undefined {
-    if (!isOnline) return t('common.offlineReason');
-    return isBlocked ? t('account.deletion.blockedReason') : undefined;
-  }
-
   return {
     blockers: isBlocked ? query.data : undefined,
     // If the check fails, deleting stays possible: the server applies the same rules.
     isChecking: query.isLoading,
-    disabledReason: getDisabledReason(),
+    disabledReason: useDisabledReason(isBlocked ? t('account.deletion.blockedReason') : undefined),
     isConfirming,
     setIsConfirming,
     confirm,

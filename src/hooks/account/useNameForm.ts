@@ -1,7 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_NAME_LENGTH } from '@/constants/textLimits';
 import { getErrorMessage } from '@/features/errors/apiError';
+import { isTooLong } from '@/features/text/length';
 import { useLanguage } from '@/i18n/useLanguage';
 import { useSaveProfileMutation } from '@/store/api/profileApi';
 
@@ -17,7 +19,7 @@ export function useNameForm(initialName: string, onSaved?: () => void) {
 
   async function submit() {
     setHasSubmitted(true);
-    if (isBlank || isSaving) return;
+    if (isBlank || isTooLong(name, MAX_NAME_LENGTH) || isSaving) return;
     const { data } = await saveProfile({ profileRequest: { fullName, language } });
     if (data) onSaved?.();
   }

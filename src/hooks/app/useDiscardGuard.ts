@@ -13,7 +13,8 @@ export function useDiscardGuard(hasUnsavedText: boolean) {
   /** Goes back without asking, once the text is saved. */
   function leave() {
     isSaved.current = true;
-    navigation.goBack();
+    // `goBack` closes the top screen, which is another one if the save outlasted this screen.
+    if (navigation.isFocused()) navigation.goBack();
   }
 
   return {

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { applyCodeInput, CODE_LENGTH, type PendingCode } from '@/features/auth/code';
 import { getErrorMessage, getRefusal } from '@/features/errors/apiError';
+import { useSecondsUntil } from '@/hooks/app/useSecondsUntil';
 import { useServices } from '@/services/context';
 import type { PhoneCodeRequest } from '@/store/api/generated';
 
-import { useSecondsUntil } from './useSecondsUntil';
 import { useSendCode } from './useSendCode';
 
 /** `verifyCode` rejects with the API's error. */

@@ -1,7 +1,7 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
 import type { Quote, VehicleCode } from '@/store/api/generated';
-import { getLatestResult } from '@/store/api/latestResult';
+import { getLatestResult } from '@/store/api/queryResult';
 import { useGetQuoteQuery } from '@/store/api/quotesApi';
 import { useAppSelector } from '@/store/hooks';
 import { type BookingDraft, selectDraft } from '@/store/slices/bookingDraft';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { listQuickReplies } from '@/features/chat/quickReplies';
 import { buildChatRows } from '@/features/chat/rows';
-import { useGetActiveOrderQuery, useGetOrderQuery } from '@/store/api/ordersApi';
+import { useOrder } from '@/hooks/orders/useOrder';
 import { useAppSelector } from '@/store/hooks';
 import { selectQueue } from '@/store/slices/chatOutbox';
 
@@ -11,16 +11,9 @@ import { useOutbox } from './useOutbox';
 import { useReadReceipts } from './useReadReceipts';
 import { useThread } from './useThread';
 
-/** Falls back on the active order, which is cached for a launch without a network. */
-function useOrder(orderId: string) {
-  const { currentData: order } = useGetOrderQuery({ orderId });
-  const activeOrder = useGetActiveOrderQuery().data?.order;
-  return order ?? (activeOrder?.id === orderId ? activeOrder : undefined);
-}
-
 export function useChat(orderId: string) {
   const { t } = useTranslation();
-  const order = useOrder(orderId);
+  const { order } = useOrder(orderId);
   const { thread, ...loading } = useThread(orderId);
   const outbox = useOutbox(orderId);
   const queue = useAppSelector(selectQueue);

@@ -1,4 +1,6 @@
-import { cleanMessageBody, countCharacters, MAX_MESSAGE_LENGTH } from '@/features/chat/messageBody';
+import { MAX_MESSAGE_LENGTH } from '@/constants/textLimits';
+import { cleanMessageBody } from '@/features/chat/messageBody';
+import { countCharacters } from '@/features/text/length';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { chatDraftChanged, selectChatDraft } from '@/store/slices/chatOutbox';

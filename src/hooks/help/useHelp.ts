@@ -4,6 +4,7 @@ import { openURL } from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { getLoadError } from '@/store/api/queryResult';
 import { useGetSupportContactQuery, useListReportsQuery } from '@/store/api/supportApi';
 
 export function useHelp(orderId: string | undefined) {
@@ -19,7 +20,7 @@ export function useHelp(orderId: string | undefined) {
   return {
     contact: contact.data,
     reports: reports.data?.items,
-    error: contact.error ?? reports.error,
+    error: getLoadError(contact) ?? getLoadError(reports),
     retry: () => void (contact.error ? contact : reports).refetch(),
     callSupport: (phone: string) => openLink(`tel:${phone.replace(/[^+\d]/g, '')}`),
     emailSupport: (email: string) => {

@@ -1,20 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { MAX_REPORT_LENGTH } from '@/constants/textLimits';
+import { isTooLong } from '@/features/text/length';
+import { useDisabledReason } from '@/hooks/app/useDisabledReason';
 import { useDiscardGuard } from '@/hooks/app/useDiscardGuard';
-import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { usePhotoUploads } from '@/hooks/photos/usePhotoUploads';
 import type { ReportCategory } from '@/store/api/generated';
 import { useCreateReportMutation } from '@/store/api/supportApi';
 
 export function useReportProblem(orderId: string) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isOnline = useIsOnline();
-  const [createReport, { isLoading: isSending, isSuccess, error }] = useCreateReportMutation();
+  const [createReport, { isLoading: isSending, error }] = useCreateReportMutation();
   const [clientReportId] = useState(() => randomUUID());
   const [category, setCategory] = useState<ReportCategory>('damage');
   const [description, setDescription] = useState('');
@@ -24,17 +23,18 @@ export function useReportProblem(orderId: string) {
     onAdd: (photoId) => setPhotoIds((ids) => [...ids, photoId]),
     onRemove: (photoId) => setPhotoIds((ids) => ids.filter((id) => id !== photoId)),
   });
-  const discardGuard = useDiscardGuard(description.trim() !== '' && !isSuccess);
+  const discardGuard = useDiscardGuard(description.trim() !== '');
 
-  useEffect(() => {
-    if (!isSuccess) return;
+  async function sendReport() {
+    const reportRequest = { clientReportId, category, description, photoIds };
+    if ((await createReport({ orderId, reportRequest })).error) return;
     toast.success(t('help.report.sent'));
-    navigation.goBack();
-  }, [isSuccess, navigation, t]);
+    discardGuard.leave();
+  }
 
   function findDisabledReason() {
-    if (!isOnline) return t('common.offlineReason');
     if (!description.trim()) return t('help.report.descriptionRequired');
+    if (isTooLong(description, MAX_REPORT_LENGTH)) return t('common.shortenText');
     return photos.uploads.length > 0 ? t('help.report.photosPending') : undefined;
   }
 
@@ -47,11 +47,7 @@ export function useReportProblem(orderId: string) {
     isSending,
     error,
     discardGuard,
-    disabledReason: findDisabledReason(),
-    sendReport: () =>
-      void createReport({
-        orderId,
-        reportRequest: { clientReportId, category, description, photoIds },
-      }),
+    disabledReason: useDisabledReason(findDisabledReason()),
+    sendReport,
   };
 }

@@ -5,11 +5,12 @@ import { toast } from 'sonner-native';
 
 import { useServices } from '@/services/context';
 import { useGetInvoiceQuery } from '@/store/api/historyApi';
+import { getLoadError } from '@/store/api/queryResult';
 
 export function useInvoice(orderId: string, documentRef: RefObject<View | null>) {
   const { t } = useTranslation();
   const { imageSharing } = useServices();
-  const { data: invoice, error, isFetching, refetch } = useGetInvoiceQuery({ orderId });
+  const query = useGetInvoiceQuery({ orderId });
   const [isSharing, setIsSharing] = useState(false);
 
   async function shareInvoice() {
@@ -20,5 +21,11 @@ export function useInvoice(orderId: string, documentRef: RefObject<View | null>)
     setIsSharing(false);
   }
 
-  return { invoice, error: isFetching ? undefined : error, refetch, isSharing, shareInvoice };
+  return {
+    invoice: query.data,
+    error: getLoadError(query),
+    refetch: query.refetch,
+    isSharing,
+    shareInvoice,
+  };
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getOrderScreen } from '@/features/orders/status';
 import { useBookAgain } from '@/hooks/booking/useBookAgain';
+import { useOrder } from '@/hooks/orders/useOrder';
 import type { OrderDetail } from '@/store/api/generated';
-import { useGetOrderQuery } from '@/store/api/ordersApi';
 
 type OrderScreenName = 'Chat' | 'Help' | 'Invoice' | 'PayOrder' | 'Rate' | 'Searching' | 'Tracking';
 
@@ -12,7 +12,7 @@ export function useOrderDetail(orderId: string) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const bookAgain = useBookAgain();
-  const { currentData: order, error, isFetching, refetch } = useGetOrderQuery({ orderId });
+  const { order, error, refetch } = useOrder(orderId);
   const isUnpaid = order?.status === 'delivered' && order.paymentStatus === 'failed';
   const openScreen = (name: OrderScreenName) => navigation.navigate(name, { orderId });
 
@@ -28,7 +28,7 @@ export function useOrderDetail(orderId: string) {
 
   return {
     order,
-    error: isFetching ? undefined : error,
+    error,
     refetch,
     isUnpaid,
     mainAction: order && chooseMainAction(order),

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 
 import { groupOrders } from '@/features/history/orderList';
-import { getOrderScreen } from '@/features/orders/status';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useLoadNextPage } from '@/hooks/app/useLoadNextPage';
+import { usePullToRefresh } from '@/hooks/app/usePullToRefresh';
 import { useBookAgain } from '@/hooks/booking/useBookAgain';
-import type { OrderSummary } from '@/store/api/generated';
+import { useOpenOrder } from '@/hooks/orders/useOpenOrder';
 import { useListOrderPagesInfiniteQuery } from '@/store/api/historyApi';
 
 export function useOrders() {
@@ -14,17 +14,11 @@ export function useOrders() {
   const isOnline = useIsOnline();
   const query = useListOrderPagesInfiniteQuery();
   const { data, error, isFetching, isFetchingNextPage } = query;
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { isRefreshing, refresh: refreshOrders } = usePullToRefresh(query.refetch);
   const items = useMemo(
     () => data && groupOrders(data.pages.flatMap((page) => page.items)),
     [data],
   );
-
-  async function refreshOrders() {
-    setIsRefreshing(true);
-    await query.refetch();
-    setIsRefreshing(false);
-  }
 
   return {
     items,
@@ -35,8 +29,7 @@ export function useOrders() {
     refreshOrders,
     loadNextPage: useLoadNextPage(query),
     bookAgain: useBookAgain(),
-    openOrder: ({ id, status }: OrderSummary) =>
-      navigation.navigate(getOrderScreen(status), { orderId: id }),
+    openOrder: useOpenOrder(),
     startBooking: () => navigation.navigate('LocationPicker', { stop: 'pickup' }),
   };
 }

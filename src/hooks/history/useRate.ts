@@ -1,37 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toast } from 'sonner-native';
 
+import { MAX_REVIEW_LENGTH } from '@/constants/textLimits';
+import { isTooLong } from '@/features/text/length';
+import { useDisabledReason } from '@/hooks/app/useDisabledReason';
 import { useDiscardGuard } from '@/hooks/app/useDiscardGuard';
-import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { useOrder } from '@/hooks/orders/useOrder';
 import { useServices } from '@/services/context';
 import { useRateOrderMutation } from '@/store/api/historyApi';
-import { useGetOrderQuery } from '@/store/api/ordersApi';
 
 export function useRate(orderId: string) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = useServices();
-  const isOnline = useIsOnline();
-  const { data: order, error: loadError, refetch } = useGetOrderQuery({ orderId });
-  const [rateOrder, { isLoading: isSaving, isSuccess, error: saveError }] = useRateOrderMutation();
+  const { order, error: loadError, refetch } = useOrder(orderId);
+  const [rateOrder, { isLoading: isSaving, error: saveError }] = useRateOrderMutation();
   const [editedStars, setStars] = useState<number>();
   const [editedReview, setReview] = useState<string>();
 
   const savedReview = order?.rating?.review ?? '';
   const stars = editedStars ?? order?.rating?.stars ?? 0;
   const review = editedReview ?? savedReview;
-  const discardGuard = useDiscardGuard(review !== savedReview && !isSuccess);
+  const discardGuard = useDiscardGuard(review !== savedReview);
 
-  useEffect(() => {
-    if (!isSuccess) return;
+  async function submitRating() {
+    if ((await rateOrder({ orderId, ratingRequest: { stars, review } })).error) return;
     haptics.play('success');
     toast.success(t('rating.thanks'));
-    navigation.goBack();
-  }, [isSuccess, haptics, navigation, t]);
+    discardGuard.leave();
+  }
 
-  const starsReason = stars === 0 ? t('rating.chooseStars') : undefined;
+  function findDisabledReason() {
+    if (stars === 0) return t('rating.chooseStars');
+    return isTooLong(review, MAX_REVIEW_LENGTH) ? t('common.shortenText') : undefined;
+  }
+
   return {
     order,
     loadError,
@@ -43,8 +48,8 @@ export function useRate(orderId: string) {
     isSaving,
     saveError,
     discardGuard,
-    disabledReason: isOnline ? starsReason : t('common.offlineReason'),
-    submitRating: () => void rateOrder({ orderId, ratingRequest: { stars, review } }),
+    disabledReason: useDisabledReason(findDisabledReason()),
+    submitRating,
     close: navigation.goBack,
   };
 }

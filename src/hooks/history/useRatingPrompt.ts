@@ -1,10 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
 
+import { useIsForeground } from '@/hooks/app/useIsForeground';
 import {
   useListOrderPagesInfiniteQuery,
   useRecordRatingPromptMutation,
 } from '@/store/api/historyApi';
+
+/** On any other screen the customer may be typing or paying. Tracking gives way to Order detail. */
+const INTERRUPTIBLE_SCREENS = ['Tabs', 'OrderDetail'];
 
 /**
  * Opens Rate once for the newest order when it completes, or at the next launch.
@@ -12,7 +16,10 @@ import {
  */
 export function useRatingPrompt(): void {
   const navigation = useNavigation();
+  const screenName = useNavigationState((state) => state.routes.at(-1)?.name ?? '');
+  const canInterrupt = useIsForeground() && INTERRUPTIBLE_SCREENS.includes(screenName);
   const [launchTime] = useState(Date.now);
+  const promptedOrderId = useRef<string>(undefined);
   const [recordPrompt] = useRecordRatingPromptMutation();
   const { orderId } = useListOrderPagesInfiniteQuery(undefined, {
     selectFromResult({ data, fulfilledTimeStamp = 0 }) {
@@ -25,8 +32,9 @@ export function useRatingPrompt(): void {
   });
 
   useEffect(() => {
-    if (!orderId) return;
+    if (!orderId || !canInterrupt || orderId === promptedOrderId.current) return;
+    promptedOrderId.current = orderId;
     navigation.navigate('Rate', { orderId });
     void recordPrompt({ orderId });
-  }, [orderId, navigation, recordPrompt]);
+  }, [orderId, canInterrupt, navigation, recordPrompt]);
 }

@@ -3,13 +3,14 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getDayPeriod } from '@/features/home/greeting';
-import { extractFirstName } from '@/features/text/names';
-import { getOrderScreen } from '@/features/orders/status';
 import { extractPlace } from '@/features/places/stops';
+import { extractFirstName } from '@/features/text/names';
+import { useOpenOrder } from '@/hooks/orders/useOpenOrder';
 import { useKnownPlaces } from '@/hooks/places/useKnownPlaces';
 import type { OrderSummary, Place, SavedPlaceKind } from '@/store/api/generated';
 import { useGetActiveOrderQuery } from '@/store/api/ordersApi';
 import { useGetProfileQuery } from '@/store/api/profileApi';
+import { getLoadError } from '@/store/api/queryResult';
 import { useAppDispatch } from '@/store/hooks';
 import { locateDevice } from '@/store/places';
 import { draftUpdated } from '@/store/slices/bookingDraft';
@@ -47,14 +48,13 @@ export function useHome() {
     recentPlaces: known.recentPlaces,
     isLoaded,
     isNewCustomer: !activeOrder && known.recentOrders?.length === 0,
-    error: isLoaded ? undefined : (activeOrderQuery.error ?? known.error),
+    error: getLoadError(activeOrderQuery) ?? known.error,
     retry: () => Promise.all([activeOrderQuery.refetch(), known.retry()]),
     startBooking: () => navigation.navigate('LocationPicker', { stop: 'pickup' }),
     startFrom,
     addPlace: (kind: SavedPlaceKind) => navigation.navigate('SavePlace', { kind }),
     openSavedPlaces: () => navigation.navigate('SavedPlaces'),
-    openOrder: ({ id, status }: OrderSummary) =>
-      navigation.navigate(getOrderScreen(status), { orderId: id }),
+    openOrder: useOpenOrder(),
     payOrder: ({ id }: OrderSummary) => navigation.navigate('PayOrder', { orderId: id }),
   };
 }

@@ -7,6 +7,7 @@ import { toast } from 'sonner-native';
 import { describeChatMessage, describeStatusChange } from '@/features/notifications/content';
 import { useIsForeground } from '@/hooks/app/useIsForeground';
 import { isTargetVisible } from '@/navigation/isTargetVisible';
+import { navigationRef } from '@/navigation/navigationRef';
 import { useServices } from '@/services/context';
 import type { LocalNotification, NotificationTarget } from '@/services/notifications';
 import type { PushMessage } from '@/services/push';
@@ -45,9 +46,12 @@ export function usePushMessages() {
   const versionsByOrderId = useRef(new Map<string, number>());
 
   const openTarget = useCallback(
-    // With `pop`, a screen that is already in the stack is not added a second time.
-    ({ screen, orderId }: NotificationTarget) =>
-      navigation.navigate(screen, { orderId }, { pop: true }),
+    (target: NotificationTarget) => {
+      // Rate opens only once, so the news of the completion must not close it.
+      if (navigationRef.getCurrentRoute()?.name === 'Rate' && isTargetVisible(target)) return;
+      // With `pop`, a screen that is already in the stack is not added a second time.
+      navigation.navigate(target.screen, { orderId: target.orderId }, { pop: true });
+    },
     [navigation],
   );
 

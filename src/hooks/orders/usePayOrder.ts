@@ -5,16 +5,17 @@ import { usePayment } from '@/hooks/payments/usePayment';
 import { usePaymentMethod } from '@/hooks/payments/usePaymentMethod';
 import type { ScreenProps } from '@/navigation/types';
 import { useServices } from '@/services/context';
-import { useGetOrderQuery } from '@/store/api/ordersApi';
 import { useAppDispatch } from '@/store/hooks';
 import { submitOrderPayment } from '@/store/orderSubmission';
+
+import { useOrder } from './useOrder';
 
 /** Pays for a delivered order whose capture was refused, and leaves once nothing is due. */
 export function usePayOrder({ navigation, route }: ScreenProps<'PayOrder'>) {
   const { orderId } = route.params;
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
-  const { currentData: order, error, isFetching, refetch } = useGetOrderQuery({ orderId });
+  const { order, error, refetch } = useOrder(orderId);
   const amountHalalas = order?.totalHalalas ?? 0;
   const paymentMethod = usePaymentMethod({ amountHalalas, allowWallet: true });
   const { pay, isPaying } = usePayment(paymentMethod);
@@ -43,7 +44,7 @@ export function usePayOrder({ navigation, route }: ScreenProps<'PayOrder'>) {
 
   return {
     order,
-    error: isFetching ? undefined : error,
+    error,
     refetch,
     paymentMethod,
     // A held payment is being captured.

@@ -1,7 +1,6 @@
 import { useEffectEvent, useLayoutEffect, useState } from 'react';
 
 import type { CompleteDraft } from '@/features/booking/orderRequest';
-import { getOrderScreen } from '@/features/orders/status';
 import { useQuote } from '@/hooks/booking/useQuote';
 import { useNotificationPermission } from '@/hooks/notifications/useNotificationPermission';
 import type { ScreenProps } from '@/navigation/types';
@@ -10,9 +9,12 @@ import { useGetActiveOrderQuery } from '@/store/api/ordersApi';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { draftReplaced, draftUpdated, selectDraft } from '@/store/slices/bookingDraft';
 
+import { useOpenOrder } from './useOpenOrder';
+
 /** The draft with its quote, and the ways out of Review. */
 export function useReview({ navigation }: ScreenProps<'Review'>) {
   const dispatch = useAppDispatch();
+  const openOrder = useOpenOrder();
   const draft = useAppSelector(selectDraft);
   const { quote, vehicle, isOutdated, error, refetch } = useQuote();
   const activeOrder = useGetActiveOrderQuery().data?.order;
@@ -32,11 +34,6 @@ export function useReview({ navigation }: ScreenProps<'Review'>) {
     dispatch(draftReplaced({}));
   }
 
-  function openActiveOrder() {
-    if (!activeOrder) return;
-    navigation.navigate(getOrderScreen(activeOrder.status), { orderId: activeOrder.id });
-  }
-
   return {
     booking:
       completeDraft && quote && vehicle && !isOutdated
@@ -48,7 +45,7 @@ export function useReview({ navigation }: ScreenProps<'Review'>) {
     error,
     refetch,
     finishBooking,
-    openActiveOrder,
+    openActiveOrder: () => activeOrder && openOrder(activeOrder),
     setDeliveryCodeEnabled: (deliveryCodeEnabled: boolean) =>
       dispatch(draftUpdated({ deliveryCodeEnabled })),
     editVehicle: () => navigation.popTo('VehicleChoice'),

@@ -5,10 +5,11 @@ import { toast } from 'sonner-native';
 import { getErrorMessage, getRefusal } from '@/features/errors/apiError';
 import type { SavedCardSummary } from '@/store/api/generated';
 import { useDeleteCardMutation, useListCardsQuery } from '@/store/api/paymentsApi';
+import { getLoadError } from '@/store/api/queryResult';
 
 export function useSavedCards() {
   const { t } = useTranslation();
-  const { data, error, refetch } = useListCardsQuery();
+  const query = useListCardsQuery();
   const [deleteCard, deletion] = useDeleteCardMutation();
   // The card stays set while its dialog closes, so that the text does not change.
   const [dialog, setDialog] = useState<{ card: SavedCardSummary; visible: boolean }>();
@@ -28,9 +29,9 @@ export function useSavedCards() {
   }
 
   return {
-    cards: data?.items,
-    error,
-    refetch,
+    cards: query.data?.items,
+    error: getLoadError(query),
+    refetch: query.refetch,
     dialog,
     askToDelete,
     closeDialog,

@@ -1,6 +1,7 @@
 import { listRecentPlaces } from '@/features/places/recentPlaces';
 import { useListOrderPagesInfiniteQuery } from '@/store/api/historyApi';
 import { useListSavedPlacesQuery } from '@/store/api/placesApi';
+import { getLoadError } from '@/store/api/queryResult';
 
 /** The customer's saved places, and their latest orders with the stops of those. */
 export function useKnownPlaces() {
@@ -12,7 +13,7 @@ export function useKnownPlaces() {
     savedPlaces: saved.data?.items,
     recentOrders,
     recentPlaces: listRecentPlaces(recentOrders ?? [], saved.data?.items ?? []),
-    error: orders.error,
+    error: getLoadError(orders),
     retry: () => Promise.all([saved.refetch(), orders.refetch()]),
   };
 }

@@ -2,8 +2,10 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_NOTE_LENGTH } from '@/constants/textLimits';
 import { type Coordinates, formatCoordinates } from '@/features/map/coordinates';
 import type { Pin } from '@/features/places/stops';
+import { isTooLong } from '@/features/text/length';
 import type { Place } from '@/store/api/generated';
 import { useReverseGeocodeQuery } from '@/store/api/placesApi';
 
@@ -79,6 +81,7 @@ export function usePin(defaultPin: Pin) {
     note,
     hasLabel: label !== undefined,
     hasUnsavedNote: note.trim() !== (pin.note ?? ''),
+    isNoteTooLong: isTooLong(note, MAX_NOTE_LENGTH),
     isAddressLoading,
     isChosen: chosenPin !== undefined,
     isOutside: (pin.insideServiceArea ?? address?.insideServiceArea) === false,

@@ -2,7 +2,9 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 
+import { MAX_QUERY_LENGTH } from '@/constants/textLimits';
 import { type Coordinates, formatCoordinates } from '@/features/map/coordinates';
+import { isTooLong } from '@/features/text/length';
 import { useSearchPlacesQuery } from '@/store/api/placesApi';
 
 const DEBOUNCE_MS = 200;
@@ -14,7 +16,7 @@ export function usePlaceSearch(proximity: Coordinates, isInitiallyOpen: boolean)
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   const [text, setText] = useState('');
   const [sentText, setSentText] = useState('');
-  const typedText = text.trim();
+  const typedText = isTooLong(text, MAX_QUERY_LENGTH) ? '' : text.trim();
 
   useEffect(() => {
     const timer = setTimeout(() => setSentText(typedText), DEBOUNCE_MS);

@@ -2,8 +2,10 @@ import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_PLACE_NAME_LENGTH } from '@/constants/textLimits';
 import { getErrorMessage } from '@/features/errors/apiError';
 import { RIYADH_CENTER } from '@/features/map/coordinates';
+import { isTooLong } from '@/features/text/length';
 import { useDiscardGuard } from '@/hooks/app/useDiscardGuard';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
 import type { StackParams } from '@/navigation/types';
@@ -30,7 +32,7 @@ export function useSavePlace({ kind, savedPlace }: StackParams['SavePlace']) {
 
   async function save() {
     setIsSubmitted(true);
-    if (isNameMissing) return;
+    if (isNameMissing || isTooLong(name, MAX_PLACE_NAME_LENGTH)) return;
     const result = await savePlace({ placeId, savedPlaceRequest: { ...pin.place, kind, name } });
     if (result.data) discardGuard.leave();
   }

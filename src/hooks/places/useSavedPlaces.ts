@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { getErrorMessage } from '@/features/errors/apiError';
 import type { SavedPlaceEntry, SavedPlaceKind } from '@/store/api/generated';
 import { useDeleteSavedPlaceMutation, useListSavedPlacesQuery } from '@/store/api/placesApi';
+import { getLoadError } from '@/store/api/queryResult';
 
 export function useSavedPlaces() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data, error, refetch } = useListSavedPlacesQuery();
+  const query = useListSavedPlacesQuery();
   const [deleteSavedPlace, deletion] = useDeleteSavedPlaceMutation();
   const [placeToDelete, setPlaceToDelete] = useState<SavedPlaceEntry>();
 
@@ -24,9 +25,9 @@ export function useSavedPlaces() {
   }
 
   return {
-    places: data?.items,
-    error,
-    retry: refetch,
+    places: query.data?.items,
+    error: getLoadError(query),
+    retry: query.refetch,
     openEditor: (kind: SavedPlaceKind, savedPlace?: SavedPlaceEntry) =>
       navigation.navigate('SavePlace', { kind, savedPlace }),
     placeToDelete,

@@ -61,7 +61,7 @@ export function useStopPicker({ navigation, route }: ScreenProps<'LocationPicker
   }
 
   const problem = findProblem();
-  const canConfirm = !isUnset && !problem;
+  const canConfirm = !isUnset && !problem && !pin.isNoteTooLong;
   return {
     pin,
     search,

@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import { calculateDistanceMeters, interpolatePose, type Pose } from '@/features/tracking/geometry';
+import { calculateDistanceMeters } from '@/features/map/coordinates';
+import { interpolatePose, type Pose } from '@/features/tracking/geometry';
 
 /** Drivers send a position every 2 s, so one move ends as the next begins. */
 const DURATION_MS = 2_000;

@@ -1,7 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MAX_ITEM_DESCRIPTION_LENGTH } from '@/constants/textLimits';
+import { isTooLong } from '@/features/text/length';
 import { useQuote } from '@/hooks/booking/useQuote';
 import { usePhotoUploads } from '@/hooks/photos/usePhotoUploads';
 import type { VehicleCode } from '@/store/api/generated';
@@ -17,7 +19,8 @@ export function useVehicleChoice() {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const draft = useAppSelector(selectDraft);
-  const pollingInterval = useIsFocused() ? PICKUP_ETA_REFRESH_INTERVAL_MS : 0;
+  const isFocused = useIsFocused();
+  const pollingInterval = isFocused ? PICKUP_ETA_REFRESH_INTERVAL_MS : 0;
   const { quote, vehicle, isOutdated, error, refetch } = useQuote({ pollingInterval });
   const { itemCount, recommendation } = useVehicleRecommendation();
   const [isItemsSheetOpen, setIsItemsSheetOpen] = useState(false);
@@ -26,9 +29,17 @@ export function useVehicleChoice() {
     onAdd: (photoId) => dispatch(photoAdded(photoId)),
     onRemove: (photoId) => dispatch(photoRemoved(photoId)),
   });
+  const isDescriptionTooLong = isTooLong(draft.itemDescription, MAX_ITEM_DESCRIPTION_LENGTH);
+  const hasStops = draft.pickup !== null && draft.dropoff !== null;
+
+  // A confirmation that succeeds after the customer left Review clears the draft.
+  useEffect(() => {
+    if (isFocused && !hasStops) navigation.navigate('Tabs', { screen: 'Home' }, { pop: true });
+  }, [isFocused, hasStops, navigation]);
 
   function getFooterNote() {
     if (!vehicle) return quote?.vehicles.length ? t('vehicles.selectionNote') : undefined;
+    if (isDescriptionTooLong) return t('vehicles.longDescriptionNote');
     if (photos.isUploading) return t('vehicles.uploadingNote');
     if (photos.uploadError) return t('vehicles.failedUploadNote');
     const fit = recommendation?.vehicles.find(({ code }) => code === vehicle.code);
@@ -49,7 +60,7 @@ export function useVehicleChoice() {
     isItemsSheetOpen,
     setIsItemsSheetOpen,
     footerNote: getFooterNote(),
-    canContinue: vehicle !== undefined && !photos.isUploading,
+    canContinue: vehicle !== undefined && !photos.isUploading && !isDescriptionTooLong,
     selectVehicle: (vehicleCode: VehicleCode) => dispatch(draftUpdated({ vehicleCode })),
     setLoaderCount: (loaderCount: number) => dispatch(draftUpdated({ loaderCount })),
     setDescription: (itemDescription: string) => dispatch(draftUpdated({ itemDescription })),

@@ -1,6 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 
-import { getLatestResult } from '@/store/api/latestResult';
+import { getLatestResult } from '@/store/api/queryResult';
 import { useGetVehicleRecommendationQuery } from '@/store/api/quotesApi';
 import { useAppSelector } from '@/store/hooks';
 import { selectDraft } from '@/store/slices/bookingDraft';

@@ -9,6 +9,7 @@ import { findAmountError, formatAmountInput, parseAmount } from '@/features/wall
 import { usePayment } from '@/hooks/payments/usePayment';
 import { usePaymentMethod } from '@/hooks/payments/usePaymentMethod';
 import { useServices } from '@/services/context';
+import { getLoadError } from '@/store/api/queryResult';
 import { useGetWalletQuery, useTopUpWalletMutation } from '@/store/api/walletApi';
 import { useAppSelector } from '@/store/hooks';
 
@@ -18,7 +19,8 @@ export function useTopUp(suggestedHalalas?: number) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = useServices();
-  const { data: wallet, error: loadError, refetch } = useGetWalletQuery();
+  const walletQuery = useGetWalletQuery();
+  const wallet = walletQuery.data;
   const [topUpWallet] = useTopUpWalletMutation();
   const unfinishedHalalas = useAppSelector((state) => state.payments.attempts.topUp?.amountHalalas);
   const [amountText, setAmountText] = useState(
@@ -71,8 +73,8 @@ export function useTopUp(suggestedHalalas?: number) {
 
   return {
     wallet,
-    loadError,
-    refetch,
+    loadError: getLoadError(walletQuery),
+    refetch: walletQuery.refetch,
     amountText,
     setAmountText,
     amountHalalas,

@@ -1,18 +1,13 @@
-import { useState } from 'react';
-
 import { useLoadNextPage } from '@/hooks/app/useLoadNextPage';
+import { usePullToRefresh } from '@/hooks/app/usePullToRefresh';
 import { useGetWalletQuery, useListWalletEntriesInfiniteQuery } from '@/store/api/walletApi';
 
 export function useWallet() {
   const summary = useGetWalletQuery();
   const history = useListWalletEntriesInfiniteQuery();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function refresh() {
-    setIsRefreshing(true);
-    await Promise.all([summary.refetch(), history.refetch()]);
-    setIsRefreshing(false);
-  }
+  const { isRefreshing, refresh } = usePullToRefresh(() =>
+    Promise.all([summary.refetch(), history.refetch()]),
+  );
 
   return {
     wallet: summary.data,

@@ -19,6 +19,8 @@ export const common = defineMessages(
     yesterday: 'Yesterday',
     offlineBanner: 'You are offline',
     offlineReason: 'Available when you are back online',
+    tooLong: 'Too long. The limit is {{maxLength}} characters.',
+    shortenText: 'Shorten your text to send it',
     tabs: { Home: 'Home', Orders: 'Orders', Wallet: 'Wallet', Account: 'Account' },
     vehicles: { pickup: 'Pickup truck', van: 'Van', box: 'Box truck' },
     discard: {
@@ -55,6 +57,8 @@ export const common = defineMessages(
     yesterday: 'أمس',
     offlineBanner: 'لا يوجد اتصال بالإنترنت',
     offlineReason: 'متاح عند عودة الاتصال',
+    tooLong: 'النص طويل. الحد الأقصى لعدد الأحرف {{maxLength}}.',
+    shortenText: 'اختصر النص لإرساله',
     tabs: { Home: 'الرئيسية', Orders: 'طلباتي', Wallet: 'المحفظة', Account: 'حسابي' },
     vehicles: { pickup: 'ونيت', van: 'فان', box: 'دينا' },
     discard: {

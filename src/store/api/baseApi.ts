@@ -19,6 +19,8 @@ export const baseApi = createApi({
   baseQuery,
   tagTypes: TAG_TYPES,
   keepUnusedDataFor: 180,
+  // By default one slow request, such as an upload, would hold back every status change.
+  invalidationBehavior: 'immediately',
   refetchOnMountOrArgChange: true,
   refetchOnFocus: true,
   refetchOnReconnect: true,

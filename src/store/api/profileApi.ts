@@ -22,6 +22,8 @@ export const profileApi = generatedApi.enhanceEndpoints({
   },
 });
 
+export const selectProfileQuery = profileApi.endpoints.getProfile.select();
+
 export const {
   useAddPhoneMutation,
   useDeleteAccountMutation,

@@ -3,7 +3,7 @@ import { retryRevocation, saveProfileLanguage } from './account';
 import { exchangeMessages } from './chat';
 import { applyLanguage } from './language';
 import { monitorNetwork } from './network';
-import { dismissNotificationsAtSignOut, syncNotificationPermission } from './notifications';
+import { dismissPreviousNotifications, syncNotificationPermission } from './notifications';
 import { detectPlacedOrder, refreshOrders } from './orders';
 import { manageSession } from './session';
 import { manageSocket } from './socket';
@@ -19,7 +19,7 @@ export const EFFECTS: readonly Effect[] = [
   manageSocket,
   exchangeMessages,
   syncNotificationPermission,
-  dismissNotificationsAtSignOut,
+  dismissPreviousNotifications,
   refreshOrders,
   detectPlacedOrder,
   trackDriver,

@@ -3,7 +3,7 @@ import { isAnyOf } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { generatedApi } from '../api/generated';
 import { permissionAnswered, permissionRead } from '../slices/notificationPermission';
-import { signedOut } from '../slices/session';
+import { userDataCleared } from '../slices/session';
 import type { Effect } from '../types';
 
 /** Keeps the server informed of the system permission, without which it sends no SMS alert. */
@@ -40,6 +40,9 @@ export const syncNotificationPermission: Effect = (context) => {
 };
 
 /** The next person to hold the phone must not read the last customer's messages. */
-export const dismissNotificationsAtSignOut: Effect = ({ services, startListening }) => [
-  startListening({ actionCreator: signedOut, effect: () => services.notifications.dismissAll() }),
+export const dismissPreviousNotifications: Effect = ({ services, startListening }) => [
+  startListening({
+    actionCreator: userDataCleared,
+    effect: () => services.notifications.dismissAll(),
+  }),
 ];

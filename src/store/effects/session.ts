@@ -5,9 +5,7 @@ import { profileApi } from '../api/profileApi';
 import { restoreSession, TOKEN_STORAGE_KEY } from '../session';
 import { ownerChanged, signedOut, tokenRefused, userDataCleared } from '../slices/session';
 import { languageChanged } from '../slices/settings';
-import type { Effect, RootState } from '../types';
-
-const selectProfile = (state: RootState) => profileApi.endpoints.getProfile.select()(state).data;
+import type { Effect } from '../types';
 
 export const manageSession: Effect = ({ dispatch, getState, services, startListening }) => {
   const subscriptions = [
@@ -21,9 +19,8 @@ export const manageSession: Effect = ({ dispatch, getState, services, startListe
     }),
     startListening({
       matcher: profileApi.endpoints.getProfile.matchFulfilled,
-      effect() {
-        const profile = selectProfile(getState());
-        if (!profile || profile.id === getState().session.ownerId) return;
+      effect({ payload: profile }) {
+        if (profile.id === getState().session.ownerId) return;
         dispatch(userDataCleared());
         dispatch(languageChanged(profile.language));
         dispatch(ownerChanged(profile.id));

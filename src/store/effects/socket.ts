@@ -1,12 +1,16 @@
 import { isAnyOf } from '@reduxjs/toolkit';
 
 import { baseApi, TAG_TYPES } from '../api/baseApi';
+import { selectProfileQuery } from '../api/profileApi';
 import { connectivityChanged } from '../slices/network';
 import { tokenRefused } from '../slices/session';
 import type { Effect, RootState } from '../types';
 
-/** The server accepts the socket only of a customer with a profile. */
-const selectSocketToken = ({ session }: RootState) => (session.ownerId ? session.token : null);
+/** Null until the profile shows that the token belongs to the owner of the stored chat queue. */
+function selectSocketToken(state: RootState): string | null {
+  const { ownerId, token } = state.session;
+  return selectProfileQuery(state).data?.id === ownerId ? token : null;
+}
 
 export const manageSocket: Effect = ({ dispatch, getState, services, startListening }) => {
   const { socket } = services;

@@ -1,4 +1,4 @@
-import { calculateDistanceMeters } from '@/features/tracking/geometry';
+import { calculateDistanceMeters } from '@/features/map/coordinates';
 
 import type { DriverLocationEvent } from '../api/generated';
 import { trackingApi } from '../api/trackingApi';

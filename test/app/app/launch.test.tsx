@@ -1,17 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { failConnection, PROFILE } from '../support/fakeServer';
+import { failConnection, PROFILE, withholdReply } from '../support/fakeServer';
 import { advanceTime, renderApp } from '../support/renderApp';
-
-const neverReply = () => new Promise(() => undefined);
 
 test('a second launch shows the tabs before any reply', async () => {
   await renderApp();
   await advanceTime(100);
   screen.unmount();
 
-  await renderApp({ routes: { 'GET /me': neverReply } });
+  await renderApp({ routes: { 'GET /me': withholdReply } });
 
   expect(screen.getByRole('tab', { name: 'Orders' })).toBeOnTheScreen();
 });
@@ -29,7 +27,7 @@ test.each(['{not json', '{"queries":"7"}', '{"queries":"null"}'])(
 );
 
 test('a request times out after 15 seconds and can be retried', async () => {
-  const { server } = await renderApp({ routes: { 'GET /me': neverReply } });
+  const { server } = await renderApp({ routes: { 'GET /me': withholdReply } });
   await advanceTime(15_000);
   expect(screen.getByText('This is taking too long. Try again.')).toBeOnTheScreen();
 

@@ -5,19 +5,16 @@ import { navigationRef } from '@/navigation/navigationRef';
 import { pressControl } from '../support/controls';
 import { buildRefusal, failConnection } from '../support/fakeServer';
 import { createFakeServices } from '../support/fakeServices';
+import { buildAssignedOrder } from '../support/orders';
 import { advanceTime, renderScreen } from '../support/renderApp';
 import { buildMessage, buildPage, MESSAGES_ROUTE, ORDER_ID } from './fixtures';
-
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
-
-const DRIVER = { id: 'driver-1', fullName: 'Khalid Al-Harbi', vehicleModel: 'Toyota Hiace' };
 
 const storeMessage = async (_eventName, request) => ({
   message: buildMessage(request.body, { ...request, senderRole: 'customer' }),
 });
 
 async function openChat({ page = buildPage([]), status = 'assigned', services } = {}) {
-  const order = { id: ORDER_ID, status, version: 1, driver: DRIVER };
+  const order = buildAssignedOrder({ status });
   const routes = { [MESSAGES_ROUTE]: page, [`GET /orders/${ORDER_ID}`]: order };
   const app = await renderScreen('Chat', { orderId: ORDER_ID }, { routes, services });
   return { server: app.server, ...app.services };

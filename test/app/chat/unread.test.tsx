@@ -1,15 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildOrder } from '../support/orders';
+import { buildAssignedOrder } from '../support/orders';
 import { advanceTime, renderApp } from '../support/renderApp';
-import { buildMessage, buildPage, MESSAGES_ROUTE, ORDER_ID } from './fixtures';
+import { buildMessage, buildPage, MESSAGES_ROUTE } from './fixtures';
 
 async function openHome(messages) {
-  const order = buildOrder({
-    id: ORDER_ID,
-    status: 'assigned',
-    driver: { id: 'driver-1', fullName: 'Khalid' },
-  });
+  const order = buildAssignedOrder();
   const routes = { 'GET /orders/active': { order }, [MESSAGES_ROUTE]: buildPage(messages) };
   const { services } = await renderApp({ routes });
   await advanceTime(100);

@@ -4,8 +4,8 @@ import { formatAmount } from '@/features/format/amount';
 
 import { fillField, pressControl } from '../support/controls';
 import { buildRefusal } from '../support/fakeServer';
+import { buildCompletedOrder, buildOrderPage } from '../support/orders';
 import { getCurrentScreenName, renderApp, renderScreen } from '../support/renderApp';
-import { buildOrder, buildPage } from './fixtures';
 
 const ORDER_PARAMS = { orderId: 'order-1' };
 const CANCELLED = { status: 'cancelled', cancelFeeHalalas: 1_500, refundedHalalas: 11_725 };
@@ -15,13 +15,16 @@ const renderOrders = (reply) =>
 
 const renderOrderScreen = (name, overrides = {}, routes = {}) =>
   renderScreen(name, ORDER_PARAMS, {
-    routes: { 'GET /orders/order-1': buildOrder(overrides), ...routes },
+    routes: { 'GET /orders/order-1': buildCompletedOrder(overrides), ...routes },
   });
 
 describe('Orders', () => {
   test('the active order comes before past ones', async () => {
     await renderOrders(
-      buildPage([buildOrder({ id: 'order-2', status: 'assigned' }), buildOrder()]),
+      buildOrderPage([
+        buildCompletedOrder({ id: 'order-2', status: 'assigned' }),
+        buildCompletedOrder(),
+      ]),
     );
 
     const headings = screen.getAllByRole('heading', { name: /^(Active|Past)$/ });
@@ -32,21 +35,21 @@ describe('Orders', () => {
   test('the end of the list loads the next page', async () => {
     await renderOrders(({ query }) =>
       query.cursor === 'page-2'
-        ? buildPage([buildOrder({ id: 'order-2', ...CANCELLED })])
-        : buildPage([buildOrder()], 'page-2'),
+        ? buildOrderPage([buildCompletedOrder({ id: 'order-2', ...CANCELLED })])
+        : buildOrderPage([buildCompletedOrder()], 'page-2'),
     );
 
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
   });
 
   test('a cancelled order is listed with its fee', async () => {
-    await renderOrders(buildPage([buildOrder(CANCELLED)]));
+    await renderOrders(buildOrderPage([buildCompletedOrder(CANCELLED)]));
 
     expect(screen.getByText(formatAmount(1_500))).toBeOnTheScreen();
   });
 
   test('a failed refresh keeps the list', async () => {
-    const { server, services } = await renderOrders(buildPage([buildOrder()]));
+    const { server, services } = await renderOrders(buildOrderPage([buildCompletedOrder()]));
     server.setReply('GET /orders', buildRefusal(503, 'service_unavailable', 'Unavailable'));
 
     await services.socket.receiveEvent('order:status', { ...ORDER_PARAMS, version: 8 });
@@ -82,14 +85,14 @@ describe('Order detail', () => {
 describe('Rate', () => {
   test('opens at launch for an order that completed while the app was closed', async () => {
     await renderApp({
-      routes: { 'GET /orders': buildPage([buildOrder({ ratingPrompted: false })]) },
+      routes: { 'GET /orders': buildOrderPage([buildCompletedOrder({ ratingPrompted: false })]) },
     });
 
     expect(getCurrentScreenName()).toBe('Rate');
   });
 
   test('does not open a second time', async () => {
-    await renderApp({ routes: { 'GET /orders': buildPage([buildOrder()]) } });
+    await renderApp({ routes: { 'GET /orders': buildOrderPage([buildCompletedOrder()]) } });
 
     expect(getCurrentScreenName()).toBe('Home');
   });

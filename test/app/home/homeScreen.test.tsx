@@ -4,27 +4,13 @@ import { RIYADH_CENTER } from '@/features/map/coordinates';
 
 import { DENIED_LOCATION, PLACE_ROUTES, SAVED_HOME } from '../places/fixtures';
 import { pressControl } from '../support/controls';
-import { buildRefusal } from '../support/fakeServer';
+import { buildRefusal, withholdReply } from '../support/fakeServer';
+import { buildAssignedOrder, buildCompletedOrder } from '../support/orders';
 import { DROPOFF, PICKUP } from '../support/quotes';
 import { advanceTime, getCurrentScreenName, renderApp } from '../support/renderApp';
 
-const ORDER = {
-  id: 'order-1',
-  status: 'completed',
-  paymentStatus: 'captured',
-  vehicleCode: 'van',
-  pickup: PICKUP,
-  dropoff: DROPOFF,
-  totalHalalas: 13_225,
-  ratingPrompted: true,
-  createdAt: '2027-01-03T09:00:00Z',
-};
-const ASSIGNED_ORDER = {
-  ...ORDER,
-  status: 'assigned',
-  paymentStatus: 'held',
-  driver: { fullName: 'Khalid Al-Harbi' },
-};
+const ORDER = buildCompletedOrder();
+const ASSIGNED_ORDER = buildAssignedOrder();
 
 async function renderHome({
   orders = [],
@@ -126,9 +112,10 @@ test('a cold start renders from the cache before any reply', async () => {
   await renderHome({ activeOrder: ASSIGNED_ORDER, orders: [ORDER], places: [warehouse] });
   screen.unmount();
   const paths = ['/me', '/orders', '/orders/active', '/saved-places'];
-  const neverReply = () => new Promise(() => undefined);
 
-  await renderApp({ routes: Object.fromEntries(paths.map((path) => [`GET ${path}`, neverReply])) });
+  await renderApp({
+    routes: Object.fromEntries(paths.map((path) => [`GET ${path}`, withholdReply])),
+  });
 
   for (const text of [/, Noura$/, 'Khalid is on the way', 'Warehouse', 'Al Aqiq, Riyadh']) {
     expect(screen.getByText(text)).toBeOnTheScreen();

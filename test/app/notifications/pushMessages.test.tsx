@@ -1,12 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo, AppState } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 import { toast } from 'sonner-native';
 
 import { buildMessage, buildPage, MESSAGES_ROUTE, ORDER_ID } from '../chat/fixtures';
 import { pressControl, pressLastControl } from '../support/controls';
 import { PROFILE } from '../support/fakeServer';
 import { createFakeServices } from '../support/fakeServices';
-import { advanceTime, getCurrentScreenName, renderApp, renderScreen } from '../support/renderApp';
+import {
+  advanceTime,
+  changeAppState,
+  getCurrentScreenName,
+  renderApp,
+  renderScreen,
+} from '../support/renderApp';
 
 const PERMISSION_ROUTE = 'PUT /me/notification-permission';
 const ARRIVAL = {
@@ -24,12 +30,6 @@ async function launchApp({ isPermitted = true, pushEnabled = true, onPress } = {
     services: { notifications: { ...notifications, ...(onPress && { onPress }) } },
   });
   return { server, ...services };
-}
-
-async function changeAppState(appState) {
-  const listeners = AppState.addEventListener.mock.calls.filter(([name]) => name === 'change');
-  await act(async () => listeners.forEach(([, listener]) => listener(appState)));
-  await advanceTime(50);
 }
 
 const listReports = (server) =>

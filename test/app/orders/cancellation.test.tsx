@@ -4,16 +4,15 @@ import { formatAmount } from '@/features/format/amount';
 
 import { fillField, pressControl } from '../support/controls';
 import { buildRefusal } from '../support/fakeServer';
-import { addSeconds, buildOrder } from '../support/orders';
+import { addSeconds, buildAssignedOrder, buildOrder } from '../support/orders';
 import { advanceTime, getCurrentScreenName, renderScreen } from '../support/renderApp';
 
 const ORDER_ROUTE = 'GET /orders/order-1';
 const CANCEL_ROUTE = 'POST /orders/order-1/cancel';
 const FEE_BUTTON_NAME = `Cancel and pay ${formatAmount(1_500)}`;
 
-const buildAssignedOrder = (feeHalalas, freeSeconds) =>
-  buildOrder({
-    status: 'assigned',
+const buildCancellableOrder = (feeHalalas, freeSeconds) =>
+  buildAssignedOrder({
     cancellation: { feeHalalas, lateFeeHalalas: 1_500, freeUntil: addSeconds(freeSeconds) },
   });
 
@@ -25,7 +24,7 @@ async function openSheet(order) {
 }
 
 test('the request has the fee shown and the typed reason', async () => {
-  const { server } = await openSheet(buildAssignedOrder(1_500, -180));
+  const { server } = await openSheet(buildCancellableOrder(1_500, -180));
 
   await pressControl('Other', 'radio');
   await fillField('Tell us why', 'The lift is broken');
@@ -38,7 +37,7 @@ test('the request has the fee shown and the typed reason', async () => {
 });
 
 test('the fee appears when the free period ends with the sheet open', async () => {
-  await openSheet(buildAssignedOrder(0, 5));
+  await openSheet(buildCancellableOrder(0, 5));
   expect(screen.getByRole('button', { name: 'Cancel order' })).toBeOnTheScreen();
 
   await advanceTime(7_000);
@@ -47,9 +46,9 @@ test('the fee appears when the free period ends with the sheet open', async () =
 });
 
 test('a fee that changed on the server needs a second confirmation', async () => {
-  const { server } = await openSheet(buildAssignedOrder(0, 5));
+  const { server } = await openSheet(buildCancellableOrder(0, 5));
   server.setReply(CANCEL_ROUTE, buildRefusal(409, 'cancellation_fee_changed', 'The fee changed.'));
-  server.setReply(ORDER_ROUTE, buildAssignedOrder(1_500, -1));
+  server.setReply(ORDER_ROUTE, buildCancellableOrder(1_500, -1));
 
   await pressControl('Cancel order');
 
@@ -58,7 +57,7 @@ test('a fee that changed on the server needs a second confirmation', async () =>
 });
 
 test('cancelling is disabled while offline', async () => {
-  const { services } = await openSheet(buildAssignedOrder(0, 60));
+  const { services } = await openSheet(buildCancellableOrder(0, 60));
 
   await services.network.setConnected(false);
 

@@ -5,15 +5,15 @@ import { formatAmount } from '@/features/format/amount';
 
 import { buildPayment, PAYMENT_ROUTES, WALLET } from '../payments/support';
 import { pressControl } from '../support/controls';
-import { buildRefusal, failConnection } from '../support/fakeServer';
+import { buildRefusal, failConnection, withholdReply } from '../support/fakeServer';
 import { buildOrder } from '../support/orders';
 import { DROPOFF, PICKUP, QUOTE } from '../support/quotes';
 import { advanceTime, getCurrentScreenName, renderScreen } from '../support/renderApp';
+import { renderVehicleChoice } from '../vehicles/renderVehicleChoice';
 
 const FUNDED_WALLET = { 'GET /wallet': { ...WALLET, balanceHalalas: 20_000 } };
 const PENDING_ORDER = buildOrder({ status: 'pending_payment' });
 
-const withholdReply = () => new Promise(() => {});
 const getConfirmButton = () => screen.getByRole('button', { name: /^Confirm/ });
 const confirmOrder = () => pressControl(/^Confirm/);
 const listKeys = (server, route) =>
@@ -209,4 +209,18 @@ test('a vehicle that is no longer offered leads to Vehicle choice', async () => 
   await pressControl('Choose another vehicle');
 
   expect(getCurrentScreenName()).toBe('VehicleChoice');
+});
+
+test('an order that succeeds after the customer went back to Vehicle choice leads Home', async () => {
+  const replyLater = () => new Promise((resolve) => setTimeout(resolve, 1_000, buildOrder()));
+  await renderVehicleChoice({
+    routes: { ...PAYMENT_ROUTES, ...FUNDED_WALLET, 'POST /orders': replyLater },
+  });
+  await pressControl(/^Continue/);
+  await confirmOrder();
+  await pressControl('Back');
+
+  await advanceTime(1_000);
+
+  expect(getCurrentScreenName()).toBe('Home');
 });

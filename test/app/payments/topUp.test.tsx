@@ -2,11 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fillField, pressControl } from '../support/controls';
-import { buildRefusal } from '../support/fakeServer';
+import { buildRefusal, withholdReply } from '../support/fakeServer';
 import { advanceTime, getCurrentScreenName, renderScreen } from '../support/renderApp';
 import { buildPayment, enterCard, MADA_CARD, PAYMENT_ROUTES, WALLET } from './support';
-
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 
 const TOP_UP = 'POST /wallet/topup';
 const buildReply = (payment = {}) => ({ payment: buildPayment(payment), repeated: false });
@@ -113,7 +111,7 @@ describe('idempotency key', () => {
   });
 
   test('is kept after a timeout', async () => {
-    const { server } = await openTopUp({ routes: { [TOP_UP]: () => new Promise(() => {}) } });
+    const { server } = await openTopUp({ routes: { [TOP_UP]: withholdReply } });
     await pressPay();
     await advanceTime(15_000);
 

@@ -1,11 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { advanceTime } from './renderApp';
-
-/** Lets a request, its reply and the requests that follow from it finish. */
-async function settleRequests() {
-  for (let step = 0; step < 4; step += 1) await advanceTime(20);
-}
+import { settleRequests } from './renderApp';
 
 export async function pressControl(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));

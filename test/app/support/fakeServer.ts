@@ -18,6 +18,8 @@ const NEW_CUSTOMER_ROUTES = {
 export const buildRefusal = (status, code, message = code, details = undefined) =>
   new Response(JSON.stringify({ code, message, details }), { status });
 
+export const withholdReply = () => new Promise(() => undefined);
+
 export const failConnection = () => Promise.reject(new TypeError('Network request failed'));
 
 /**

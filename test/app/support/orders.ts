@@ -1,4 +1,7 @@
+import { isOrderActive } from '@/features/orders/status';
+
 import { DROPOFF, PICKUP, QUOTE } from './quotes';
+import { settleRequests } from './renderApp';
 
 /** Years away from the phone's clock, on which no deadline may depend. */
 const SERVER_TIME = '2001-01-01T09:00:00.000Z';
@@ -46,3 +49,50 @@ export const buildOrder = (overrides = {}) => ({
   serverTime: SERVER_TIME,
   ...overrides,
 });
+
+export const DRIVER = {
+  id: 'driver-1',
+  fullName: 'Khalid Al-Harbi',
+  photoUrl: null,
+  verified: true,
+  plate: '4821 DSR',
+  plateParts: {
+    latinDigits: '4821',
+    latinLetters: 'D S R',
+    arabicDigits: '٤٨٢١',
+    arabicLetters: 'ر س د',
+  },
+  vehicleModel: 'Toyota Hiace',
+  ratingAvg: 4.9,
+};
+
+export const buildAssignedOrder = (overrides = {}) =>
+  buildOrder({ status: 'assigned', version: 2, driver: DRIVER, ...overrides });
+
+/** The customer has already been asked for a rating. */
+export const buildCompletedOrder = (overrides = {}) =>
+  buildAssignedOrder({
+    status: 'completed',
+    version: 7,
+    paymentStatus: 'captured',
+    cancellation: null,
+    ratingPrompted: true,
+    ...overrides,
+  });
+
+export const buildOrderPage = (items, nextCursor = null) => ({ items, nextCursor });
+
+/** The replies of a server whose only order is `order`. */
+export const buildOrderRoutes = (order) => ({
+  'GET /orders': buildOrderPage([order]),
+  'GET /orders/active': { order: isOrderActive(order.status) ? order : null },
+  [`GET /orders/${order.id}`]: order,
+});
+
+/** Changes the order on the fake server, and delivers the event. */
+export async function publishOrder({ server, services }, order) {
+  Object.entries(buildOrderRoutes(order)).forEach((entry) => server.setReply(...entry));
+  const { id: orderId, status, version } = order;
+  await services.socket.receiveEvent('order:status', { orderId, status, version });
+  await settleRequests();
+}

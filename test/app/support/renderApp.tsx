@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 
 import { App } from '@/App';
 import { navigationRef } from '@/navigation/navigationRef';
@@ -8,6 +9,11 @@ import { startFakeServer } from './fakeServer';
 import { createFakeServices } from './fakeServices';
 
 export const advanceTime = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
+
+/** Lets a request, its reply and the requests that follow from it finish. */
+export async function settleRequests() {
+  for (let step = 0; step < 4; step += 1) await advanceTime(20);
+}
 
 /** Stores a persisted slice as an earlier launch would have. */
 function storeSlice(key, state) {
@@ -21,8 +27,7 @@ export async function renderApp({ routes, services, token = 'token-1', stored = 
   const server = startFakeServer(routes);
   const allServices = { ...createFakeServices({ token }), ...services };
   render(<App services={allServices} />);
-  // The stored state, the token and the profile load one after the other.
-  for (let step = 0; step < 4; step += 1) await advanceTime(20);
+  await settleRequests();
   return { server, services: allServices };
 }
 
@@ -36,3 +41,9 @@ export async function renderScreen(name, params, options = {}) {
 }
 
 export const getCurrentScreenName = () => navigationRef.getCurrentRoute()?.name;
+
+export async function changeAppState(appState) {
+  const listeners = AppState.addEventListener.mock.calls.filter(([name]) => name === 'change');
+  await act(async () => listeners.forEach(([, listener]) => listener(appState)));
+  await settleRequests();
+}

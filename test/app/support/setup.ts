@@ -1,6 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-keyboard-controller', () =>
@@ -15,6 +16,8 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'en' }] }));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+// The test renderer has no native views, so a sheet would find no handle for its scroll view.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 // Jest has no layout engine, so FlashList gets the size of a phone.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
@@ -25,6 +28,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 
 beforeEach(async () => {
   jest.useFakeTimers();
+  AppState.addEventListener.mockClear();
   await AsyncStorage.clear();
 });
 

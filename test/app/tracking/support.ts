@@ -1,28 +1,9 @@
 import { encode } from '@mapbox/polyline';
 
-import { buildOrder } from '../support/orders';
+import { buildAssignedOrder, DRIVER } from '../support/orders';
 import { renderScreen } from '../support/renderApp';
 
 export const ORDER_PATH = '/orders/order-1';
-
-const DRIVER = {
-  id: 'driver-1',
-  fullName: 'Khalid Al-Harbi',
-  photoUrl: null,
-  verified: true,
-  plate: '4821 DSR',
-  plateParts: {
-    latinDigits: '4821',
-    latinLetters: 'D S R',
-    arabicDigits: '٤٨٢١',
-    arabicLetters: 'ر س د',
-  },
-  vehicleModel: 'Toyota Hiace',
-  ratingAvg: 4.9,
-};
-
-export const buildTrackedOrder = (overrides = {}) =>
-  buildOrder({ id: 'order-1', status: 'assigned', driver: DRIVER, ...overrides });
 
 /** A position `meters` along the route. Its time is years away from the phone's clock. */
 export const buildPosition = (meters, seconds) => ({
@@ -48,7 +29,7 @@ export const buildTracking = ({ minutes = 6, positionAgeSeconds = 0 } = {}) => (
 
 export function renderTracking(routes = {}) {
   const defaultRoutes = {
-    [`GET ${ORDER_PATH}`]: buildTrackedOrder(),
+    [`GET ${ORDER_PATH}`]: buildAssignedOrder(),
     [`GET ${ORDER_PATH}/tracking`]: buildTracking(),
     [`GET ${ORDER_PATH}/share-link`]: { url: null },
   };

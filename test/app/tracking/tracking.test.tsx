@@ -1,14 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { failConnection } from '../support/fakeServer';
+import { buildAssignedOrder } from '../support/orders';
 import { advanceTime, getCurrentScreenName } from '../support/renderApp';
-import {
-  buildPosition,
-  buildTrackedOrder,
-  buildTracking,
-  ORDER_PATH,
-  renderTracking,
-} from './support';
+import { buildPosition, buildTracking, ORDER_PATH, renderTracking } from './support';
 
 const TRACKING_ROUTE = `GET ${ORDER_PATH}/tracking`;
 
@@ -22,7 +17,7 @@ async function receivePosition({ services }, ...positionArguments) {
 }
 
 async function changeStatus({ server, services }, status) {
-  server.setReply(`GET ${ORDER_PATH}`, buildTrackedOrder({ status, version: 99 }));
+  server.setReply(`GET ${ORDER_PATH}`, buildAssignedOrder({ status, version: 99 }));
   const event = { orderId: 'order-1', status, previousStatus: 'assigned', version: 99 };
   await services.socket.receiveEvent('order:status', event);
   await advanceTime(50);

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { pressControl } from '../support/controls';
-import { buildRefusal, failConnection } from '../support/fakeServer';
+import { buildRefusal, failConnection, withholdReply } from '../support/fakeServer';
 import { DROPOFF, QUOTE } from '../support/quotes';
 import { advanceTime } from '../support/renderApp';
 import { getButton, getOption, renderVehicleChoice } from './renderVehicleChoice';
@@ -75,7 +75,7 @@ test('a failed refresh keeps the prices', async () => {
 
 test('Continue waits for the price that includes a new loader', async () => {
   const { server } = await renderVehicleChoice();
-  server.setReply('POST /quotes', () => new Promise(() => undefined));
+  server.setReply('POST /quotes', withholdReply);
 
   await pressControl('More: loaders');
 
