@@ -28,4 +28,9 @@ const createProject = (platform) => ({
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
 });
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+  // The default leaves one core idle, which is half of a CI machine.
+  maxWorkers: '100%',
+};

@@ -26,6 +26,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
+// React's development build captures a stack for every element, at Jest's depth of 100 frames.
+Error.stackTraceLimit = 12;
+
 beforeEach(async () => {
   jest.useFakeTimers();
   AppState.addEventListener.mockClear();
