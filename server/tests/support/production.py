@@ -10,6 +10,7 @@ from dataclasses import dataclass
 import httpx
 
 from dev.stack.environment import REPOSITORY_DIRECTORY
+from dev.stack.isolation import find_free_ports
 
 START_TIMEOUT_SECONDS = 120
 
@@ -22,8 +23,8 @@ class ProductionServer:
 
 
 def find_closed_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
+    [port] = find_free_ports(1)
+    return port
 
 
 @contextmanager
