@@ -61,6 +61,7 @@ class SocketManager(PubSubManager):  # type: ignore[misc]  # python-socketio shi
             try:
                 with self._redis.pubsub() as subscription:
                     subscription.subscribe(self.channel)
+                    # redis-py does not annotate `listen`.
                     for message in subscription.listen():  # type: ignore[no-untyped-call]
                         if message["type"] == "message":
                             yield message["data"]
