@@ -111,7 +111,7 @@ describeInBothLanguages((language) => {
   });
 
   test('searching that does not load', async ({ app, page, customer, server, t, capture }) => {
-    const order = await customer.createOrder();
+    const order = { id: crypto.randomUUID() };
     const orderUrl = `${server.urls.api}/orders/${order.id}`;
     await page.route(orderUrl, () => {});
     await app.open(`/orders/${order.id}/search`, customer);

@@ -1,5 +1,6 @@
 import { generatedApi, type OrderPage } from './generated';
 import { cacheOrder } from './ordersApi';
+import { definePagedQuery } from './paging';
 
 const historyApi = generatedApi
   .enhanceEndpoints({
@@ -11,11 +12,7 @@ const historyApi = generatedApi
   .injectEndpoints({
     endpoints: (build) => ({
       listOrderPages: build.infiniteQuery<OrderPage, void, string | null>({
-        query: ({ pageParam }) => ({ url: '/orders', params: { cursor: pageParam ?? undefined } }),
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: (page) => page.nextCursor,
-        },
+        ...definePagedQuery('/orders'),
         providesTags: ['Order'],
       }),
     }),

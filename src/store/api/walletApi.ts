@@ -1,4 +1,5 @@
 import { generatedApi, type WalletEntryPage } from './generated';
+import { definePagedQuery } from './paging';
 
 const walletApi = generatedApi
   .enhanceEndpoints({
@@ -10,14 +11,7 @@ const walletApi = generatedApi
   .injectEndpoints({
     endpoints: (build) => ({
       listWalletEntries: build.infiniteQuery<WalletEntryPage, void, string | null>({
-        query: ({ pageParam }) => ({
-          url: '/wallet/transactions',
-          params: { cursor: pageParam ?? undefined },
-        }),
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: (lastPage) => lastPage.nextCursor,
-        },
+        ...definePagedQuery('/wallet/transactions'),
         providesTags: ['Wallet'],
       }),
     }),

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { failConnection, PROFILE, withholdReply } from '../support/fakeServer';
+import { delayReply, failConnection, PROFILE, withholdReply } from '../support/fakeServer';
 import { advanceTime, renderApp } from '../support/renderApp';
 
 test('a second launch shows the tabs before any reply', async () => {
@@ -53,8 +53,9 @@ test('a reply clears the banner although the device still reports offline', asyn
 });
 
 test('a reply to a request from before the device went offline keeps the banner', async () => {
-  const replyLater = () => new Promise((resolve) => setTimeout(resolve, 1_000, { order: null }));
-  const { services } = await renderApp({ routes: { 'GET /orders/active': replyLater } });
+  const { services } = await renderApp({
+    routes: { 'GET /orders/active': delayReply({ order: null }, 1_000) },
+  });
   await services.network.setConnected(false);
 
   await advanceTime(1_000);

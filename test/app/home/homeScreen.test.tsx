@@ -6,7 +6,6 @@ import { DENIED_LOCATION, PLACE_ROUTES, SAVED_HOME } from '../places/fixtures';
 import { pressControl } from '../support/controls';
 import { buildRefusal, withholdReply } from '../support/fakeServer';
 import { buildAssignedOrder, buildCompletedOrder } from '../support/orders';
-import { DROPOFF, PICKUP } from '../support/quotes';
 import { advanceTime, getCurrentScreenName, renderApp } from '../support/renderApp';
 
 const ORDER = buildCompletedOrder();

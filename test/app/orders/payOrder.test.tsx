@@ -2,8 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { buildPayment, PAYMENT_ROUTES, WALLET } from '../payments/support';
 import { pressControl } from '../support/controls';
-import { buildOrder } from '../support/orders';
-import { renderScreen } from '../support/renderApp';
+import { delayReply, withholdReply } from '../support/fakeServer';
+import { buildCompletedOrder, buildOrder, publishOrder } from '../support/orders';
+import { advanceTime, renderScreen, settleRequests } from '../support/renderApp';
 
 const PAYMENT_ROUTE = 'POST /payments/authorize';
 const UNPAID_ORDER = buildOrder({
@@ -47,4 +48,20 @@ test('no second payment can start while a hold is being captured', async () => {
   await renderPayOrder({ 'GET /orders/order-1': { ...UNPAID_ORDER, paymentStatus: 'held' } });
 
   expect(screen.getByRole('button', { name: /^Pay / })).toBeDisabled();
+});
+
+test('a payment reply that arrives after the completion does not undo it', async () => {
+  const heldOrder = { ...UNPAID_ORDER, paymentStatus: 'held' };
+  const payment = buildPayment({ status: 'authorized' });
+  const app = await renderPayOrder({
+    [PAYMENT_ROUTE]: delayReply({ order: heldOrder, payment }, 1_000),
+  });
+  await pressControl(/^Pay /);
+  await publishOrder(app, buildCompletedOrder());
+  app.server.setReply('GET /orders/order-1', withholdReply);
+
+  await advanceTime(1_000);
+  await settleRequests();
+
+  expect(screen.getByText('Completed')).toBeOnTheScreen();
 });

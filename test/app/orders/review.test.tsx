@@ -5,7 +5,7 @@ import { formatAmount } from '@/features/format/amount';
 
 import { buildPayment, PAYMENT_ROUTES, WALLET } from '../payments/support';
 import { pressControl } from '../support/controls';
-import { buildRefusal, failConnection, withholdReply } from '../support/fakeServer';
+import { buildRefusal, delayReply, failConnection, withholdReply } from '../support/fakeServer';
 import { buildOrder } from '../support/orders';
 import { DROPOFF, PICKUP, QUOTE } from '../support/quotes';
 import { advanceTime, getCurrentScreenName, renderScreen } from '../support/renderApp';
@@ -212,9 +212,12 @@ test('a vehicle that is no longer offered leads to Vehicle choice', async () => 
 });
 
 test('an order that succeeds after the customer went back to Vehicle choice leads Home', async () => {
-  const replyLater = () => new Promise((resolve) => setTimeout(resolve, 1_000, buildOrder()));
   await renderVehicleChoice({
-    routes: { ...PAYMENT_ROUTES, ...FUNDED_WALLET, 'POST /orders': replyLater },
+    routes: {
+      ...PAYMENT_ROUTES,
+      ...FUNDED_WALLET,
+      'POST /orders': delayReply(buildOrder(), 1_000),
+    },
   });
   await pressControl(/^Continue/);
   await confirmOrder();

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { PAYMENT_ROUTES } from '../payments/support';
 import { pressControl } from '../support/controls';
-import { failConnection, withholdReply } from '../support/fakeServer';
+import { delayReply, failConnection, withholdReply } from '../support/fakeServer';
 import {
   buildAssignedOrder,
   buildCompletedOrder,
@@ -106,9 +106,8 @@ test('a slow request to another endpoint does not delay a status change', async 
 });
 
 test('a status change during a request for the order is not lost', async () => {
-  const replyLater = () => new Promise((resolve) => setTimeout(resolve, 1_000, buildOrder()));
   const app = await renderWithOrder('Searching', buildOrder(), {
-    'GET /orders/order-1': replyLater,
+    'GET /orders/order-1': delayReply(buildOrder(), 1_000),
   });
   await publishOrder(app, buildAssignedOrder());
 

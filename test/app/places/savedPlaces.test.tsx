@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { fillField, pressControl } from '../support/controls';
-import { buildRefusal } from '../support/fakeServer';
-import { getCurrentScreenName, renderScreen } from '../support/renderApp';
+import { fillField, pressControl, pressLastControl } from '../support/controls';
+import { buildRefusal, delayReply } from '../support/fakeServer';
+import { advanceTime, getCurrentScreenName, renderScreen } from '../support/renderApp';
 import { PLACE_ROUTES, SAVED_HOME } from './fixtures';
 
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'place-2' }));
@@ -74,4 +74,16 @@ test('a deleted place leaves the list', async () => {
   await pressControl('Delete');
 
   expect(screen.queryByText('Al Olaya, Riyadh · Gate 2')).toBeNull();
+});
+
+test('a save that finishes after the customer has left closes no other screen', async () => {
+  const { server } = await renderSavedPlaces();
+  server.setReply('PUT /saved-places/place-2', delayReply(SAVED_HOME, 1_000));
+  await pressControl(/^Home/);
+  await pressControl('Save place');
+  await pressLastControl('Back');
+
+  await advanceTime(1_000);
+
+  expect(getCurrentScreenName()).toBe('SavedPlaces');
 });

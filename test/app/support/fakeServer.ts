@@ -20,6 +20,9 @@ export const buildRefusal = (status, code, message = code, details = undefined) 
 
 export const withholdReply = () => new Promise(() => undefined);
 
+export const delayReply = (reply, delayMs) => () =>
+  new Promise((resolve) => setTimeout(resolve, delayMs, reply));
+
 export const failConnection = () => Promise.reject(new TypeError('Network request failed'));
 
 /**
