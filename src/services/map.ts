@@ -16,6 +16,11 @@ export interface MapOffset {
   y: number;
 }
 
+export interface MapInsets {
+  top?: number;
+  bottom?: number;
+}
+
 export interface MapHandle {
   /** Centres the point at `offset` from the present centre, and reports it to `onPanEnd`. */
   panBy(offset: MapOffset): void;
@@ -27,7 +32,7 @@ export type MapCanvasProps = PropsWithChildren<{
   focus: readonly Coordinates[];
   focusKey?: string | number;
   /** How much of the map other views cover. The camera centres on the rest. */
-  insets?: { top?: number; bottom?: number };
+  insets?: MapInsets;
   interactive?: boolean;
   /** Called for the customer's gestures only, never for a change of focus. */
   onPanStart?: () => void;

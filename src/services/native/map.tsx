@@ -1,7 +1,8 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Fragment, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   type Details,
+  type EdgePadding,
   type MapStyleElement,
   Marker as NativeMarker,
   Polyline,
@@ -14,9 +15,17 @@ import { mapColors } from '@/constants/theme';
 import type { Coordinates } from '@/features/map/coordinates';
 import { calculateRegion } from '@/features/map/region';
 
-import type { MapCanvasProps, MapLineProps, MapMarkerProps, MapOffset, MapService } from '../map';
+import type {
+  MapCanvasProps,
+  MapInsets,
+  MapLineProps,
+  MapMarkerProps,
+  MapOffset,
+  MapService,
+} from '../map';
 
 const CAMERA_DURATION_MS = 300;
+const MIN_VISIBLE_HEIGHT = 80;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const HIDDEN = [{ visibility: 'off' }];
 
@@ -38,15 +47,30 @@ function buildRegion(points: readonly Coordinates[]): Region {
   return { ...convertToLatLng(center), latitudeDelta: latSpan, longitudeDelta: lngSpan };
 }
 
+/** Android throws if it has to frame a region in a map that the padding covers. */
+function fitPadding({ top = 0, bottom = 0 }: MapInsets, mapHeight: number): EdgePadding {
+  const maxPadding = Math.max(0, mapHeight - MIN_VISIBLE_HEIGHT);
+  const scale = top + bottom > maxPadding ? maxPadding / (top + bottom) : 1;
+  return { top: top * scale, bottom: bottom * scale, left: 0, right: 0 };
+}
+
 function Canvas({ ref, ...props }: MapCanvasProps) {
-  const { focus, focusKey, insets, interactive = true, onPanStart, onPanEnd, children } = props;
+  const {
+    focus,
+    focusKey,
+    insets = {},
+    interactive = true,
+    onPanStart,
+    onPanEnd,
+    children,
+  } = props;
   const map = useRef<MapView>(null);
   const isPanning = useRef(false);
   const [initialRegion] = useState(() => buildRegion(focus));
-  const [isLoaded, setIsLoaded] = useState(false);
-  const [hasSize, setHasSize] = useState(false);
+  const [loadCount, setLoadCount] = useState(0);
+  const [height, setHeight] = useState(0);
   // Padding or a camera command crashes a map that is not yet loaded and laid out.
-  const isReady = isLoaded && hasSize;
+  const isReady = loadCount > 0 && height > 0;
 
   const moveCamera = useEffectEvent(() => {
     isPanning.current = false;
@@ -78,43 +102,47 @@ function Canvas({ ref, ...props }: MapCanvasProps) {
   }
 
   return (
-    <MapView
-      ref={map}
-      provider={PROVIDER_GOOGLE}
-      style={styles.map}
-      pointerEvents={interactive ? 'auto' : 'none'}
-      importantForAccessibility="no-hide-descendants"
-      accessibilityElementsHidden
-      customMapStyle={MAP_STYLE}
-      initialRegion={initialRegion}
-      mapPadding={isReady ? { top: 0, bottom: 0, left: 0, right: 0, ...insets } : undefined}
-      paddingAdjustmentBehavior="never"
-      rotateEnabled={false}
-      pitchEnabled={false}
-      toolbarEnabled={false}
-      moveOnMarkerPress={false}
-      showsBuildings={false}
-      showsIndoors={false}
-      onMapReady={() => setIsLoaded(true)}
-      onLayout={({ nativeEvent }) => setHasSize(nativeEvent.layout.height > 0)}
-      onRegionChangeStart={startPan}
-      onRegionChangeComplete={endPan}
-    >
-      {children}
-    </MapView>
+    // Android's MapView ignores `pointerEvents`, and would take the drags of a scroll view.
+    <View aria-hidden style={[styles.frame, !interactive && styles.static]}>
+      <MapView
+        ref={map}
+        provider={PROVIDER_GOOGLE}
+        style={StyleSheet.absoluteFill}
+        userInterfaceStyle="light"
+        customMapStyle={MAP_STYLE}
+        initialRegion={initialRegion}
+        mapPadding={isReady ? fitPadding(insets, height) : undefined}
+        paddingAdjustmentBehavior="never"
+        rotateEnabled={false}
+        pitchEnabled={false}
+        toolbarEnabled={false}
+        moveOnMarkerPress={false}
+        showsBuildings={false}
+        showsIndoors={false}
+        onMapReady={() => setLoadCount((count) => count + 1)}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+        onRegionChangeStart={startPan}
+        onRegionChangeComplete={endPan}
+      >
+        {/* When its screen returns, Android loads the map again with each line's first points. */}
+        <Fragment key={loadCount}>{children}</Fragment>
+      </MapView>
+    </View>
   );
 }
 
 function Marker({ kind, position, heading }: MapMarkerProps) {
+  // Android ignores `icon`. iOS draws `image` as a view, which needs `tracksViewChanges`.
+  const source = MARKER_IMAGES[kind];
+  const picture = Platform.OS === 'ios' ? { icon: source } : { image: source };
   return (
     <NativeMarker
       coordinate={convertToLatLng(position)}
-      icon={MARKER_IMAGES[kind]}
+      {...picture}
       anchor={CENTER_ANCHOR}
       rotation={heading}
       zIndex={heading === undefined ? 1 : 2}
       tracksViewChanges={false}
-      flat
     />
   );
 }
@@ -128,5 +156,6 @@ function Line({ points, color, width }: MapLineProps) {
 export const nativeMap: MapService = { Canvas, Marker, Line };
 
 const styles = StyleSheet.create({
-  map: { ...StyleSheet.absoluteFill, direction: 'ltr' },
+  frame: { ...StyleSheet.absoluteFill, direction: 'ltr' },
+  static: { pointerEvents: 'none' },
 });

@@ -1,5 +1,6 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
+import { Platform } from 'react-native';
 
 import { nativeMap } from '@/services/native/map';
 
@@ -19,16 +20,17 @@ jest.mock('react-native-maps', () => {
     }));
     return <View testID="native-map" {...props} />;
   }
-  return { __esModule: true, default: MapView, PROVIDER_GOOGLE: 'google' };
+  const Marker = (props) => <View testID="native-marker" {...props} />;
+  return { __esModule: true, default: MapView, Marker, PROVIDER_GOOGLE: 'google' };
 });
 
-const { Canvas } = nativeMap;
+const { Canvas, Marker } = nativeMap;
 const OLAYA = { lat: 24.6951, lng: 46.6802 };
 const AQIQ = { lat: 24.7655, lng: 46.6171 };
 const REGION = { latitude: 24.7, longitude: 46.7 };
 
-const fireMapEvent = (...args) =>
-  fireEvent(screen.getByTestId('native-map', { includeHiddenElements: true }), ...args);
+const getNativeView = (testId) => screen.getByTestId(testId, { includeHiddenElements: true });
+const fireMapEvent = (...args) => fireEvent(getNativeView('native-map'), ...args);
 
 function prepareMap() {
   fireMapEvent('layout', { nativeEvent: { layout: { height: 300 } } });
@@ -86,4 +88,40 @@ test('panning by an offset reports the point at that offset', async () => {
   await map.current.panBy({ x: 2, y: 1 });
 
   expect(onPanEnd).toHaveBeenCalledWith({ lat: 23, lng: 48 });
+});
+
+test('insets taller than the map leave part of it to frame the points', () => {
+  render(<Canvas focus={[OLAYA]} insets={{ top: 110, bottom: 330 }} />);
+
+  prepareMap();
+
+  expect(getNativeView('native-map').props.mapPadding).toMatchObject({ top: 55, bottom: 165 });
+});
+
+test('a map that is not interactive leaves touches to the views around it', () => {
+  render(<Canvas focus={[OLAYA]} interactive={false} />);
+
+  expect(screen.root).toHaveStyle({ pointerEvents: 'none' });
+});
+
+test('a map that loads again gets new markers', () => {
+  render(
+    <Canvas focus={[OLAYA]}>
+      <Marker kind="van" position={OLAYA} />
+    </Canvas>,
+  );
+  prepareMap();
+  const firstMarker = getNativeView('native-marker');
+
+  fireMapEvent('mapReady');
+
+  expect(getNativeView('native-marker') === firstMarker).toBe(false);
+});
+
+test('a marker passes its bitmap in the property that the platform draws', () => {
+  const expectedProperty = Platform.select({ ios: 'icon', android: 'image' });
+
+  render(<Marker kind="van" position={OLAYA} />);
+
+  expect(getNativeView('native-marker').props[expectedProperty]).toBeDefined();
 });
