@@ -13,7 +13,8 @@ function convertPermission({ granted, status }: Location.PermissionResponse): Pe
 function readPosition(accuracy: Location.Accuracy): Promise<Location.LocationObject | null> {
   return new Promise((resolve) => {
     const timer = setTimeout(() => resolve(null), ATTEMPT_TIMEOUT_MS);
-    Location.getCurrentPositionAsync({ accuracy })
+    // With location switched off, Android would show its dialog for every attempt.
+    Location.getCurrentPositionAsync({ accuracy, mayShowUserSettingsDialog: false })
       .then(resolve, () => resolve(null))
       .finally(() => clearTimeout(timer));
   });
