@@ -1,10 +1,9 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useEffect } from 'react';
 
 import { LaunchView } from '@/components/app/LaunchView';
-import { ErrorState, Screen } from '@/components/ui';
+import { ErrorState, Screen, SheetProvider } from '@/components/ui';
 import { colors } from '@/constants/theme';
 import { useSessionStage } from '@/hooks/app/useSessionStage';
 import { useLanguage } from '@/i18n/useLanguage';
@@ -44,13 +43,13 @@ export function RootNavigator() {
       linking={linking}
       documentTitle={{ enabled: false }}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
           {stage.name === 'signedOut' && signInScreens}
           {stage.name === 'profileSetup' && profileSetupScreen}
           {stage.name === 'ready' && customerScreens}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

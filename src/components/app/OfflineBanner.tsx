@@ -1,9 +1,9 @@
-import { type PropsWithChildren, useEffect, useMemo } from 'react';
+import { type PropsWithChildren, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Icon, Text } from '@/components/ui';
+import { Icon, Text, useAnnouncement } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 
 /** Sits above its children and, while visible, takes the top inset from them. */
@@ -12,9 +12,7 @@ export function OfflineBanner({ visible, children }: PropsWithChildren<{ visible
   const message = t('common.offlineBanner');
   const insets = useSafeAreaInsets();
   const childInsets = useMemo(() => (visible ? { ...insets, top: 0 } : insets), [insets, visible]);
-  useEffect(() => {
-    if (visible) AccessibilityInfo.announceForAccessibility(message);
-  }, [visible, message]);
+  useAnnouncement(visible ? message : undefined);
 
   return (
     <>

@@ -12,9 +12,12 @@ export function Toaster() {
       theme="light"
       position="top-center"
       visibleToasts={2}
+      // iOS's overlay window would confine VoiceOver to the toast.
+      fullWindowOverlay={false}
       toastOptions={{
         style: { borderRadius: radii.card, borderWidth: 1, borderColor: colors.border },
         titleStyle: { ...typography.label, fontWeight: 'normal', color: colors.text, textAlign },
+        actionButtonTextStyle: { ...typography.label, fontWeight: 'normal' },
         descriptionStyle: { ...typography.caption, color: colors.textSecondary, textAlign },
       }}
     />

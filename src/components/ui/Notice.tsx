@@ -1,11 +1,11 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, type Tone, tones } from '@/constants/theme';
 
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -18,9 +18,7 @@ interface NoticeProps {
 export function Notice({ message, tone = 'error', icon, action }: NoticeProps) {
   const { foreground, background } = tones[tone];
   const isAlert = tone === 'error' || tone === 'warning';
-  useEffect(() => {
-    if (isAlert) AccessibilityInfo.announceForAccessibility(message);
-  }, [isAlert, message]);
+  useAnnouncement(isAlert ? message : undefined);
 
   return (
     <View

@@ -5,6 +5,7 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
@@ -15,11 +16,12 @@ import { colors, radii, shadows, spacing } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
 import { PanelHandle } from './Panel';
+import { useSheetRegistration } from './SheetProvider';
 import { Text } from './Text';
 
 export type SheetProps = PropsWithChildren<{
   visible: boolean;
-  /** Called for the close button, a drag down, the backdrop and Android's back button. */
+  /** Called for the close button, a drag down, the backdrop, Android's back and navigation. */
   onClose: () => void;
   /** Shown with a close button. */
   title?: string;
@@ -28,29 +30,10 @@ export type SheetProps = PropsWithChildren<{
 /** A modal sheet as tall as its content. It is drawn in the tree, so it follows the direction. */
 export function Sheet({ visible, onClose, title, children }: SheetProps) {
   const { t } = useTranslation();
-  const modal = useRef<BottomSheetModal>(null);
+  const { modal, handleDismiss } = usePresentation(visible, onClose);
   const insets = useSafeAreaInsets();
   // The sheet grows by the keyboard's height, which is its only keyboard adjustment.
   const keyboardHeight = useKeyboardState((state) => state.height);
-
-  useEffect(() => {
-    if (!visible) return;
-    const presentedModal = modal.current;
-    presentedModal?.present();
-    return () => {
-      Keyboard.dismiss();
-      presentedModal?.dismiss();
-    };
-  }, [visible]);
-
-  useEffect(() => {
-    if (!visible) return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [visible, onClose]);
 
   return (
     <BottomSheetModal
@@ -65,7 +48,7 @@ export function Sheet({ visible, onClose, title, children }: SheetProps) {
       backdropComponent={Backdrop}
       backgroundComponent={SheetBackground}
       handleComponent={PanelHandle}
-      onDismiss={() => visible && onClose()}
+      onDismiss={handleDismiss}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
@@ -95,6 +78,49 @@ export function Sheet({ visible, onClose, title, children }: SheetProps) {
       </BottomSheetScrollView>
     </BottomSheetModal>
   );
+}
+
+/** Keeps the modal in step with `visible`. */
+function usePresentation(visible: boolean, onClose: () => void) {
+  const navigation = useNavigation();
+  const modal = useRef<BottomSheetModal>(null);
+  const isPresented = useRef(false);
+  useSheetRegistration(visible);
+
+  useEffect(() => {
+    if (!visible) return;
+    const presentedModal = modal.current;
+    isPresented.current = true;
+    presentedModal?.present();
+    return () => {
+      Keyboard.dismiss();
+      // Dismissing a modal that has already closed itself blocks its next presentation.
+      if (isPresented.current) presentedModal?.dismiss();
+      isPresented.current = false;
+    };
+  }, [visible]);
+
+  useEffect(() => {
+    if (!visible) return;
+    const backSubscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onClose();
+      return true;
+    });
+    // Sheets are drawn above the whole stack, so one would cover the next screen.
+    const removeBlurListener = navigation.addListener('blur', () => onClose());
+    return () => {
+      backSubscription.remove();
+      removeBlurListener();
+    };
+  }, [visible, onClose, navigation]);
+
+  function handleDismiss() {
+    if (!isPresented.current) return;
+    isPresented.current = false;
+    onClose();
+  }
+
+  return { modal, handleDismiss };
 }
 
 function Backdrop(props: BottomSheetBackdropProps) {

@@ -8,6 +8,7 @@ import { useLanguage } from '@/i18n/useLanguage';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -57,6 +58,7 @@ export function TextField({
   const characterCount = countCharacters(inputProps.value);
   const error = characterCount > maxLength ? t('common.tooLong', { maxLength }) : formError;
   const note = error ?? hint;
+  useAnnouncement(error);
   return (
     <View style={styles.container}>
       {!hideLabel && <Text variant="label">{label}</Text>}
@@ -107,7 +109,7 @@ export function TextField({
         {trailing}
       </View>
       {note && (
-        <Text variant="caption" color={error ? 'error' : 'textSecondary'} aria-live="polite">
+        <Text variant="caption" color={error ? 'error' : 'textSecondary'}>
           {note}
         </Text>
       )}
