@@ -34,6 +34,7 @@ export default defineConfig({
       timeout: 300_000,
       use: { deviceScaleFactor: 2 },
     },
+    { name: 'bench', testDir: 'bench/load', testMatch: '*.spec.ts' },
     { name: 'contact-sheets', testDir: 'test/screenshots/support', testMatch: 'contactSheets.ts' },
   ],
 });
