@@ -21,6 +21,7 @@ from humula.core.rate_limits import configure_rate_limits
 from humula.core.realtime import configure_realtime
 from humula.core.redis_client import configure_redis
 from humula.core.settings import Settings
+from humula.core.socket_compression import decline_socket_compression
 from humula.payments.http_gateway import configure_payment_gateway
 from humula.routing.valhalla import configure_valhalla
 
@@ -113,6 +114,7 @@ def create_app(settings: Settings, clock: Clock = read_system_clock) -> APIFlask
     configure_valhalla(app, settings)
     configure_openapi(app)
     register_error_handlers(app)
+    proxied_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)
     # Replacing `wsgi_app` is Flask's documented way to add middleware.
-    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=settings.trusted_proxy_count, x_proto=0)  # type: ignore[method-assign]
+    app.wsgi_app = decline_socket_compression(proxied_app)  # type: ignore[assignment]
     return app

@@ -10,9 +10,9 @@ RECEIVE_TIMEOUT_SECONDS = 8
 CONNECT_PACKET = "40"
 
 
-def open_raw_socket(server_url):
+def open_raw_socket(server_url, headers=None):
     url = f"ws://{urlsplit(server_url).netloc}/socket.io/?EIO=4&transport=websocket"
-    connection = websocket.create_connection(url, timeout=RECEIVE_TIMEOUT_SECONDS)
+    connection = websocket.create_connection(url, header=headers, timeout=RECEIVE_TIMEOUT_SECONDS)
     connection.recv()
     return connection
 
