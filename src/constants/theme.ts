@@ -91,3 +91,6 @@ export const shadows = {
 } as const;
 
 export const MAX_FONT_SCALE = 2;
+
+/** The limit for headings, which are large already, and for text that cannot wrap. */
+export const COMPACT_FONT_SCALE = 1.3;

@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Preferences } from '@/components/account/Preferences';
 import { ProfileCard } from '@/components/account/ProfileCard';
-import { RowGroup } from '@/components/account/RowGroup';
 import { SignOutRow } from '@/components/account/SignOutRow';
-import { ListRow, Screen } from '@/components/ui';
+import { ListRow, Screen, RowGroup } from '@/components/ui';
 import { useLegalLinks } from '@/hooks/account/useLegalLinks';
 import { useGetProfileQuery } from '@/store/api/profileApi';
 
@@ -32,13 +31,13 @@ export function AccountScreen() {
         <ListRow
           icon="card-outline"
           tone="primary"
-          title={t('account.savedCards')}
+          title={t('payments.savedCards.title')}
           onPress={() => navigation.navigate('SavedCards')}
         />
         <ListRow
           icon="bookmark-outline"
           tone="primary"
-          title={t('account.savedPlaces')}
+          title={t('places.saved.title')}
           onPress={() => navigation.navigate('SavedPlaces')}
         />
       </RowGroup>
@@ -46,7 +45,7 @@ export function AccountScreen() {
       <RowGroup title={t('account.support')}>
         <ListRow
           icon="help-buoy-outline"
-          title={t('account.help')}
+          title={t('help.title')}
           onPress={() => navigation.navigate('Help')}
         />
         <ListRow

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DeletionSteps } from '@/components/account/DeletionSteps';
-import { RowGroup } from '@/components/account/RowGroup';
-import { Button, Dialog, ListRow, Notice, Screen, Text } from '@/components/ui';
+import { Button, Dialog, ListRow, Notice, Screen, Text, RowGroup } from '@/components/ui';
 import { useAccountDeletion } from '@/hooks/account/useAccountDeletion';
 
 export function DeleteAccountScreen() {
@@ -27,7 +26,7 @@ export function DeleteAccountScreen() {
       {deletion.blockers && <DeletionSteps blockers={deletion.blockers} />}
       <RowGroup title={t('account.deletion.removedHeading')}>
         <ListRow icon="person-outline" tone="error" title={t('account.deletion.identity')} />
-        <ListRow icon="card-outline" tone="error" title={t('account.savedCards')} />
+        <ListRow icon="card-outline" tone="error" title={t('payments.savedCards.title')} />
         <ListRow icon="location-outline" tone="error" title={t('account.deletion.places')} />
         <ListRow icon="chatbubbles-outline" tone="error" title={t('account.deletion.content')} />
       </RowGroup>

@@ -1,8 +1,8 @@
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { useTranslation } from 'react-i18next';
 
 import { ReportCard } from '@/components/help/ReportCard';
-import { Card, Divider, ListRow, Notice, Screen, Section, Skeleton } from '@/components/ui';
-import { getErrorMessage } from '@/features/errors/apiError';
+import { Card, ListRow, Screen, Section, RowGroup, ErrorNotice } from '@/components/ui';
 import { isolateLeftToRight } from '@/features/text/direction';
 import { useHelp } from '@/hooks/help/useHelp';
 import type { ScreenProps } from '@/navigation/types';
@@ -14,33 +14,26 @@ export function HelpScreen({ route }: ScreenProps<'Help'>) {
     useHelp(orderId);
   return (
     <Screen title={t('help.title')}>
-      {error && (
-        <Notice
-          message={getErrorMessage(error, t)}
-          action={{ label: t('common.retry'), onPress: retry }}
-        />
-      )}
-      {!contact && !error && <Skeleton height={160} />}
+      {error && <ErrorNotice error={error} onRetry={retry} />}
+      {!contact && !error && <RowGroupSkeleton rowCount={2} />}
       {contact && (
-        <Section title={t('help.contact')}>
-          <Card variant="list">
-            <ListRow
-              icon="call-outline"
-              tone="success"
-              title={t('help.call')}
-              subtitle={isolateLeftToRight(contact.phone)}
-              onPress={() => callSupport(contact.phone)}
-            />
-            <Divider />
-            <ListRow
-              icon="mail-outline"
-              tone="info"
-              title={t('help.email')}
-              subtitle={contact.email}
-              onPress={() => emailSupport(contact.email)}
-            />
-          </Card>
-        </Section>
+        <RowGroup title={t('help.contact')}>
+          <ListRow
+            icon="call-outline"
+            tone="success"
+            title={t('help.call')}
+            subtitle={isolateLeftToRight(contact.phone)}
+            onPress={() => callSupport(contact.phone)}
+          />
+
+          <ListRow
+            icon="mail-outline"
+            tone="info"
+            title={t('help.email')}
+            subtitle={contact.email}
+            onPress={() => emailSupport(contact.email)}
+          />
+        </RowGroup>
       )}
       <Section title={t('help.problems')}>
         <Card variant="list">

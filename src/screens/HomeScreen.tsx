@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActiveOrderCard } from '@/components/home/ActiveOrderCard';
@@ -8,13 +7,11 @@ import { PickupButton } from '@/components/home/PickupButton';
 import { SavedPlaceChips } from '@/components/home/SavedPlaceChips';
 import { WelcomeCard } from '@/components/home/WelcomeCard';
 import { RecentPlaces } from '@/components/places/RecentPlaces';
-import { Notice, Panel, Skeleton, Text } from '@/components/ui';
-import { spacing } from '@/constants/theme';
-import { getErrorMessage } from '@/features/errors/apiError';
+import { Panel, Skeleton, Text, ErrorNotice } from '@/components/ui';
+import { spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useHome } from '@/hooks/home/useHome';
 
 export function HomeScreen() {
-  const { t } = useTranslation();
   const home = useHome();
   const { activeOrder, repeatableOrder, error } = home;
 
@@ -23,7 +20,7 @@ export function HomeScreen() {
       <HomeMap />
       <Panel style={styles.fill}>
         <ScrollView contentContainerStyle={styles.content}>
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="title" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {home.greeting}
           </Text>
           <PickupButton onPress={home.startBooking} />
@@ -40,12 +37,7 @@ export function HomeScreen() {
             onAdd={home.addPlace}
             onShowAll={home.openSavedPlaces}
           />
-          {error && (
-            <Notice
-              message={getErrorMessage(error, t)}
-              action={{ label: t('common.retry'), onPress: home.retry }}
-            />
-          )}
+          {error && <ErrorNotice error={error} onRetry={home.retry} />}
           {!home.isLoaded && !error && <Skeleton height={104} />}
           {home.isNewCustomer && <WelcomeCard />}
           {repeatableOrder && <LastMoveCard order={repeatableOrder} />}

@@ -1,3 +1,5 @@
+import { RouteCardSkeleton } from '@/components/skeletons/RouteCardSkeleton';
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { useTranslation } from 'react-i18next';
 
 import { OrderItems } from '@/components/history/OrderItems';
@@ -6,17 +8,7 @@ import { Receipt } from '@/components/history/Receipt';
 import { RouteSummary } from '@/components/history/RouteSummary';
 import { Timeline } from '@/components/history/Timeline';
 import { DriverCard } from '@/components/drivers/DriverCard';
-import {
-  Button,
-  Card,
-  Divider,
-  ErrorState,
-  ListRow,
-  Notice,
-  Screen,
-  Section,
-  Skeleton,
-} from '@/components/ui';
+import { Button, ErrorState, ListRow, Notice, Screen, Section, RowGroup } from '@/components/ui';
 import { useUnreadCount } from '@/hooks/chat/useUnreadCount';
 import { useOrderDetail } from '@/hooks/history/useOrderDetail';
 import type { ScreenProps } from '@/navigation/types';
@@ -34,7 +26,10 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
         {error ? (
           <ErrorState error={error} onRetry={refetch} />
         ) : (
-          [280, 72, 200].map((height) => <Skeleton key={height} height={height} />)
+          <>
+            <RouteCardSkeleton />
+            <RowGroupSkeleton rowCount={3} />
+          </>
         )}
       </Screen>
     );
@@ -47,40 +42,34 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
       {isCompleted && <RatingCard rating={order.rating} onRate={() => openScreen('Rate')} />}
       <Receipt order={order} />
       {order.driver && (
-        <Section title={t('history.driver')}>
+        <Section title={t('driver.title')}>
           <DriverCard driver={order.driver} vehicleCode={order.vehicleCode} />
         </Section>
       )}
       <OrderItems order={order} />
       <Timeline order={order} />
-      <Card variant="list">
+      <RowGroup>
         {isCompleted && (
-          <>
-            <ListRow
-              icon="document-text-outline"
-              title={t('invoice.title')}
-              onPress={() => openScreen('Invoice')}
-            />
-            <Divider />
-          </>
+          <ListRow
+            icon="document-text-outline"
+            title={t('invoice.title')}
+            onPress={() => openScreen('Invoice')}
+          />
         )}
         {order.driver && (
-          <>
-            <ListRow
-              icon="chatbubble-outline"
-              title={t('history.chat')}
-              subtitle={unreadCount > 0 ? t('chat.unread', { count: unreadCount }) : null}
-              onPress={() => openScreen('Chat')}
-            />
-            <Divider />
-          </>
+          <ListRow
+            icon="chatbubble-outline"
+            title={t('history.chat')}
+            subtitle={unreadCount > 0 ? t('chat.unread', { count: unreadCount }) : null}
+            onPress={() => openScreen('Chat')}
+          />
         )}
         <ListRow
           icon="help-buoy-outline"
           title={t('history.help')}
           onPress={() => openScreen('Help')}
         />
-      </Card>
+      </RowGroup>
     </Screen>
   );
 }

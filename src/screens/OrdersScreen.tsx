@@ -1,15 +1,13 @@
+import { OrderCardSkeleton } from '@/components/skeletons/OrderCardSkeleton';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { OrderCard } from '@/components/history/OrderCard';
-import { EmptyState, ErrorState, Notice, Screen, Skeleton, Text } from '@/components/ui';
+import { EmptyState, ErrorState, Screen, Text, ErrorNotice } from '@/components/ui';
 import { VehicleArtwork } from '@/components/vehicles/VehicleArtwork';
 import { colors, spacing } from '@/constants/theme';
-import { getErrorMessage } from '@/features/errors/apiError';
 import { useOrders } from '@/hooks/history/useOrders';
-
-const CARD_HEIGHT = 140;
 
 export function OrdersScreen() {
   const { t } = useTranslation();
@@ -28,7 +26,7 @@ export function OrdersScreen() {
           />
         )}
         {!items && error && <ErrorState error={error} onRetry={refreshOrders} />}
-        {!items && !error && [1, 2, 3].map((key) => <Skeleton key={key} height={CARD_HEIGHT} />)}
+        {!items && !error && [1, 2, 3].map((key) => <OrderCardSkeleton key={key} />)}
       </Screen>
     );
   }
@@ -36,10 +34,7 @@ export function OrdersScreen() {
     <Screen variant="tab" title={t('common.tabs.Orders')} scrollable={false}>
       {error && (
         <View style={styles.notice}>
-          <Notice
-            message={getErrorMessage(error, t)}
-            action={{ label: t('common.retry'), onPress: refreshOrders }}
-          />
+          <ErrorNotice error={error} onRetry={refreshOrders} />
         </View>
       )}
       <FlashList
@@ -58,7 +53,7 @@ export function OrdersScreen() {
             colors={[colors.primary]}
           />
         }
-        ListFooterComponent={orders.isFetchingNextPage ? <Skeleton height={CARD_HEIGHT} /> : null}
+        ListFooterComponent={orders.isFetchingNextPage ? <OrderCardSkeleton /> : null}
         renderItem={({ item }) =>
           item.type === 'heading' ? (
             <Text role="heading" variant="subtitle" style={styles.heading}>

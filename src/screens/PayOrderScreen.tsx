@@ -29,7 +29,7 @@ export function PayOrderScreen(props: ScreenProps<'PayOrder'>) {
     <>
       {failureMessage && <Notice message={failureMessage} />}
       <Button
-        label={t('payOrder.pay', { amount: formatAmount(order.totalHalalas) })}
+        label={t('payments.payAmount', { amount: formatAmount(order.totalHalalas) })}
         disabled={!isOnline || !paymentMethod.selection}
         busy={isBusy}
         onPress={payOrder}

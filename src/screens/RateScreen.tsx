@@ -4,19 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { DiscardDialog } from '@/components/app/DiscardDialog';
 import { DeliveredSummary } from '@/components/history/DeliveredSummary';
 import { StarPicker } from '@/components/history/Stars';
-import {
-  Avatar,
-  Button,
-  Card,
-  ErrorState,
-  Notice,
-  Screen,
-  Skeleton,
-  Text,
-  TextField,
-} from '@/components/ui';
+import { Avatar, Button, Card, ErrorState, Screen, Skeleton, Text, TextField, ErrorNotice } from '@/components/ui';
 import { MAX_REVIEW_LENGTH } from '@/constants/textLimits';
-import { getErrorMessage } from '@/features/errors/apiError';
 import { extractFirstName } from '@/features/text/names';
 import { useRate } from '@/hooks/history/useRate';
 import type { ScreenProps } from '@/navigation/types';
@@ -29,7 +18,7 @@ export function RateScreen({ route }: ScreenProps<'Rate'>) {
   const { order, loadError, disabledReason } = form;
   const footer = (
     <>
-      {form.saveError && <Notice message={getErrorMessage(form.saveError, t)} />}
+      {form.saveError && <ErrorNotice error={form.saveError} />}
       <Button
         label={t('rating.submit')}
         disabled={disabledReason !== undefined}

@@ -1,12 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { DiscardDialog } from '@/components/app/DiscardDialog';
 import { PhotoPicker } from '@/components/photos/PhotoPicker';
-import { Button, Chip, Notice, Screen, Section, TextField } from '@/components/ui';
+import { Button, Screen, TextField, ErrorNotice, ChipGroup, Text } from '@/components/ui';
 import { MAX_REPORT_LENGTH } from '@/constants/textLimits';
-import { spacing } from '@/constants/theme';
-import { getErrorMessage } from '@/features/errors/apiError';
 import { useReportProblem } from '@/hooks/help/useReportProblem';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -17,7 +14,7 @@ export function ReportProblemScreen({ route }: ScreenProps<'ReportProblem'>) {
   const form = useReportProblem(route.params.orderId);
   const footer = (
     <>
-      {form.error && <Notice message={getErrorMessage(form.error, t)} />}
+      {form.error && <ErrorNotice error={form.error} />}
       <Button
         label={t('help.report.send')}
         disabled={form.disabledReason !== undefined}
@@ -28,18 +25,14 @@ export function ReportProblemScreen({ route }: ScreenProps<'ReportProblem'>) {
   );
   return (
     <Screen title={t('help.report.title')} footer={footer} footerNote={form.disabledReason}>
-      <Section title={t('help.report.category')}>
-        <View role="radiogroup" style={styles.categories}>
-          {CATEGORIES.map((category) => (
-            <Chip
-              key={category}
-              label={t(`help.categories.${category}`)}
-              selected={category === form.category}
-              onPress={() => form.setCategory(category)}
-            />
-          ))}
-        </View>
-      </Section>
+      <Text variant="label">{t('help.report.category')}</Text>
+      <ChipGroup
+        label={t('help.report.category')}
+        options={CATEGORIES}
+        selected={form.category}
+        getLabel={(category) => t(`help.categories.${category}`)}
+        onSelect={form.setCategory}
+      />
       <TextField
         label={t('help.report.description')}
         placeholder={t('help.report.placeholder')}
@@ -55,7 +48,3 @@ export function ReportProblemScreen({ route }: ScreenProps<'ReportProblem'>) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  categories: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

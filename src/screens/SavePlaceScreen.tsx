@@ -1,3 +1,4 @@
+import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardDialog } from '@/components/app/DiscardDialog';
@@ -44,6 +45,7 @@ export function SavePlaceScreen({ route }: ScreenProps<'SavePlace'>) {
             label={t('places.saved.name')}
             maxLength={MAX_PLACE_NAME_LENGTH}
             returnKeyType="done"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             value={form.name}
             error={form.nameError}
             onChangeText={form.setName}

@@ -1,27 +1,16 @@
-import { Fragment } from 'react';
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
+import { DeleteButton } from '@/components/account/DeleteButton';
+import { DeleteDialog } from '@/components/account/DeleteDialog';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Card,
-  Dialog,
-  Divider,
-  EmptyState,
-  ErrorState,
-  IconButton,
-  ListRow,
-  Notice,
-  Screen,
-  Skeleton,
-  Text,
-} from '@/components/ui';
+import { EmptyState, ErrorState, ListRow, Screen, Text, RowGroup } from '@/components/ui';
 import { formatCardLabel } from '@/features/payments/cardLabel';
-import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useSavedCards } from '@/hooks/payments/useSavedCards';
 import type { ScreenProps } from '@/navigation/types';
 
 export function SavedCardsScreen({ navigation }: ScreenProps<'SavedCards'>) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+
   const { cards, error, dialog, ...savedCards } = useSavedCards();
   return (
     <Screen title={t('payments.savedCards.title')}>
@@ -29,7 +18,7 @@ export function SavedCardsScreen({ navigation }: ScreenProps<'SavedCards'>) {
         (error ? (
           <ErrorState error={error} onRetry={savedCards.refetch} />
         ) : (
-          <Skeleton height={130} />
+          <RowGroupSkeleton rowCount={2} />
         ))}
       {cards?.length === 0 && (
         <EmptyState
@@ -44,57 +33,44 @@ export function SavedCardsScreen({ navigation }: ScreenProps<'SavedCards'>) {
       )}
       {cards && cards.length > 0 && (
         <>
-          <Card variant="list">
-            {cards.map((card, index) => {
+          <RowGroup>
+            {cards.map((card) => {
               const label = formatCardLabel(card.brand, card.last4);
               return (
-                <Fragment key={card.id}>
-                  {index > 0 && <Divider />}
-                  <ListRow
-                    icon="card-outline"
-                    tone="primary"
-                    title={label}
-                    trailing={
-                      <IconButton
-                        icon="trash-outline"
-                        label={t('payments.savedCards.deleteCard', { card: label })}
-                        onPress={() => savedCards.askToDelete(card)}
-                      />
-                    }
-                  />
-                </Fragment>
+                <ListRow
+                  key={card.id}
+                  icon="card-outline"
+                  tone="primary"
+                  title={label}
+                  trailing={
+                    <DeleteButton
+                      label={t('payments.savedCards.deleteCard', { card: label })}
+                      onPress={() => savedCards.askToDelete(card)}
+                    />
+                  }
+                />
               );
             })}
-          </Card>
+          </RowGroup>
           <Text variant="caption" color="textSecondary">
             {t('payments.savedCards.hint')}
           </Text>
         </>
       )}
       {dialog && (
-        <Dialog
+        <DeleteDialog
           visible={dialog.visible}
           onClose={savedCards.closeDialog}
-          icon="trash-outline"
-          tone="error"
+
           title={t('payments.savedCards.question', {
             card: formatCardLabel(dialog.card.brand, dialog.card.last4),
           })}
           message={t('payments.savedCards.consequence')}
-          action={{
-            variant: 'destructive',
-            label: t('payments.savedCards.delete'),
-            disabled: !isOnline,
-            busy: savedCards.isDeleting,
-            onPress: () => savedCards.confirmDeletion(dialog.card.id),
-          }}
-        >
-          {isOnline ? (
-            savedCards.deletionError && <Notice message={savedCards.deletionError} />
-          ) : (
-            <Notice tone="neutral" message={t('common.offlineReason')} />
-          )}
-        </Dialog>
+          actionLabel={t('payments.savedCards.delete')}
+          errorMessage={savedCards.deletionError}
+          isDeleting={savedCards.isDeleting}
+          onDelete={() => savedCards.confirmDeletion(dialog.card.id)}
+        />
       )}
     </Screen>
   );

@@ -1,24 +1,10 @@
-import { Fragment } from 'react';
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
+import { DeleteDialog } from '@/components/account/DeleteDialog';
 import { useTranslation } from 'react-i18next';
 
 import { SavedPlaceRow } from '@/components/places/SavedPlaceRow';
-import {
-  Button,
-  Card,
-  Dialog,
-  Divider,
-  ErrorState,
-  ListRow,
-  Notice,
-  Screen,
-  Skeleton,
-  Text,
-} from '@/components/ui';
-import {
-  FIXED_PLACE_KINDS,
-  getSavedPlaceName,
-  SAVED_PLACE_ICONS,
-} from '@/features/places/savedPlaces';
+import { Button, ErrorState, ListRow, Screen, Text, RowGroup } from '@/components/ui';
+import { FIXED_PLACE_KINDS, getSavedPlaceName, SAVED_PLACE_ICONS } from '@/features/places/savedPlaces';
 import { useSavedPlaces } from '@/hooks/places/useSavedPlaces';
 import type { SavedPlaceEntry } from '@/store/api/generated';
 
@@ -31,13 +17,18 @@ export function SavedPlacesScreen() {
   if (!places) {
     return (
       <Screen title={title}>
-        {error ? <ErrorState error={error} onRetry={screen.retry} /> : <Skeleton height={130} />}
+        {error ? (
+          <ErrorState error={error} onRetry={screen.retry} />
+        ) : (
+          <RowGroupSkeleton rowCount={2} />
+        )}
       </Screen>
     );
   }
 
   const renderPlace = (place: SavedPlaceEntry) => (
     <SavedPlaceRow
+      key={place.id}
       place={place}
       onEdit={() => openEditor(place.kind, place)}
       onDelete={() => screen.askToDelete(place)}
@@ -52,51 +43,34 @@ export function SavedPlacesScreen() {
       }
     >
       <Text color="textSecondary">{t('places.saved.introduction')}</Text>
-      <Card variant="list">
-        {FIXED_PLACE_KINDS.map((kind, index) => {
+      <RowGroup>
+        {FIXED_PLACE_KINDS.map((kind) => {
           const place = places.find((candidate) => candidate.kind === kind);
+          if (place) return renderPlace(place);
           return (
-            <Fragment key={kind}>
-              {index > 0 && <Divider />}
-              {place ? (
-                renderPlace(place)
-              ) : (
-                <ListRow
-                  icon={SAVED_PLACE_ICONS[kind]}
-                  title={t(`places.kinds.${kind}`)}
-                  subtitle={t('places.saved.setAddress')}
-                  onPress={() => openEditor(kind)}
-                />
-              )}
-            </Fragment>
+            <ListRow
+              key={kind}
+              icon={SAVED_PLACE_ICONS[kind]}
+              title={t(`places.kinds.${kind}`)}
+              subtitle={t('places.saved.setAddress')}
+              onPress={() => openEditor(kind)}
+            />
           );
         })}
-        {places
-          .filter((place) => place.kind === 'other')
-          .map((place) => (
-            <Fragment key={place.id}>
-              <Divider />
-              {renderPlace(place)}
-            </Fragment>
-          ))}
-      </Card>
+        {places.filter((place) => place.kind === 'other').map(renderPlace)}
+      </RowGroup>
       {placeToDelete && (
-        <Dialog
+        <DeleteDialog
           visible
           onClose={screen.closeDialog}
-          icon="trash-outline"
-          tone="error"
+
           title={t('places.saved.deleteQuestion', { name: getSavedPlaceName(placeToDelete, t) })}
           message={placeToDelete.label}
-          action={{
-            variant: 'destructive',
-            label: t('places.saved.delete'),
-            busy: screen.isDeleting,
-            onPress: () => screen.deletePlace(placeToDelete.id),
-          }}
-        >
-          {screen.deletionError && <Notice message={screen.deletionError} />}
-        </Dialog>
+          actionLabel={t('common.delete')}
+          errorMessage={screen.deletionError}
+          isDeleting={screen.isDeleting}
+          onDelete={() => screen.deletePlace(placeToDelete.id)}
+        />
       )}
     </Screen>
   );

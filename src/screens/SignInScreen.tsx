@@ -6,7 +6,7 @@ import { GoogleMark } from '@/components/auth/GoogleMark';
 import { LegalNote } from '@/components/auth/LegalNote';
 import { SignInHero } from '@/components/auth/SignInHero';
 import { Button, Notice, Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { colors, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useChangeLanguage } from '@/hooks/account/useChangeLanguage';
 import { useLegalLinks } from '@/hooks/account/useLegalLinks';
 import { useProviderSignIn } from '@/hooks/auth/useProviderSignIn';
@@ -23,7 +23,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       <ScrollView bounces={false} contentContainerStyle={[styles.page, { paddingBottom: bottom }]}>
         <SignInHero onChangeLanguage={changeLanguage} />
         <View style={styles.introduction}>
-          <Text role="heading" variant="headline" maxFontSizeMultiplier={1.4}>
+          <Text role="heading" variant="headline" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {t('auth.headline')}
           </Text>
           <Text color="textSecondary">{t('auth.tagline')}</Text>

@@ -1,3 +1,4 @@
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { useTranslation } from 'react-i18next';
 
 import { PaymentMethodList } from '@/components/payments/PaymentMethodList';
@@ -22,7 +23,7 @@ export function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
         ) : (
           <>
             <Skeleton height={250} />
-            <Skeleton height={130} />
+            <RowGroupSkeleton rowCount={2} />
           </>
         )}
       </Screen>
@@ -40,7 +41,7 @@ export function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
         label={
           amountHalalas === null || amountError
             ? t('wallet.topUp.pay')
-            : t('wallet.topUp.payAmount', { amount: formatAmount(amountHalalas) })
+            : t('payments.payAmount', { amount: formatAmount(amountHalalas) })
         }
         disabled={!isOnline || amountError !== undefined || !paymentMethod.selection}
         busy={isPaying}

@@ -1,3 +1,4 @@
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ErrorState, Screen, Skeleton } from '@/components/ui';
@@ -60,7 +61,7 @@ export function VehicleGuideScreen() {
       ) : (
         <>
           <Skeleton height={84} />
-          <Skeleton height={420} />
+          <RowGroupSkeleton rowCount={7} />
         </>
       )}
     </Screen>

@@ -1,3 +1,4 @@
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
@@ -46,7 +47,11 @@ export function WalletScreen() {
         {t('wallet.transactions')}
       </Text>
       {!entries &&
-        (error ? <ErrorState error={error} onRetry={list.refresh} /> : <Skeleton height={204} />)}
+        (error ? (
+          <ErrorState error={error} onRetry={list.refresh} />
+        ) : (
+          <RowGroupSkeleton rowCount={4} />
+        ))}
       {entries?.length === 0 && (
         <EmptyState
           icon="wallet-outline"

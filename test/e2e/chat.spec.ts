@@ -11,7 +11,7 @@ describeInBothLanguages(() => {
   }) => {
     const order = await customer.createOrder({ status: 'assigned' });
     await app.open(`/orders/${order.id}/tracking`, customer);
-    await page.getByRole('button', { name: t('tracking.chat') }).click();
+    await page.getByRole('button', { name: t('chat.title') }).click();
 
     await sendMessage(page, t, 'Third floor');
     await expect(getBubble(page, 'Third floor')).toHaveAccessibleName(
@@ -82,7 +82,7 @@ test('the unread count clears when the chat is opened', async ({
   await expect(getBubble(page, 'On my way')).toBeVisible();
   await page.getByRole('button', { name: t('common.back') }).click();
 
-  await expect(page.getByRole('button', { name: t('tracking.chat'), exact: true })).toBeVisible();
+  await expect(page.getByRole('button', { name: t('chat.title'), exact: true })).toBeVisible();
 });
 
 test('the chat is read-only 24 hours after the order ends', async ({

@@ -66,7 +66,7 @@ test('repeating the last move takes at most 3 taps', async ({ app, page, custome
   await app.open('/', customer);
   const getTapCount = await startCountingTaps(page);
 
-  await getButton(page, t('home.bookAgain')).click();
+  await getButton(page, t('history.bookAgain')).click();
   await page.getByRole('button', { name: /Confirm.*132\.25/ }).click();
 
   await expect(page).toHaveURL(/\/search$/);

@@ -12,7 +12,7 @@ test('after a server restart mid-delivery the app catches up and shows each mess
 }) => {
   const order = await customer.createOrder({ status: 'loading' });
   await app.open(`/orders/${order.id}/tracking`, customer);
-  await page.getByRole('button', { name: t('tracking.chat') }).click();
+  await page.getByRole('button', { name: t('chat.title') }).click();
   await sendMessage(page, t, 'Before the restart');
   await expect(getBubble(page, 'Before the restart')).toHaveAccessibleName(/Sent$/);
 

@@ -18,7 +18,7 @@ describeInBothLanguages((language) => {
     await page.route(`${server.urls.api}/auth/client*`, (route) => route.fulfill({ status: 502 }));
     await page.getByRole('button', { name: t('auth.continueWithApple') }).click();
     await expect(page.getByRole('alert')).toBeVisible();
-    await capture('sign-in-error');
+    await capture('sign-in-error', page.getByRole('alert'));
 
     await page.getByRole('button', { name: t('auth.continueWithPhone') }).click();
     await expect(page.getByRole('textbox', { name: t('auth.phone.label') })).toBeVisible();
@@ -48,7 +48,7 @@ describeInBothLanguages((language) => {
 
   test('account', async ({ app, page, customer, t, capture }) => {
     await app.open('/account', customer);
-    await expect(page.getByText(t('account.savedCards'))).toBeVisible();
+    await expect(page.getByText(t('payments.savedCards.title'))).toBeVisible();
     await capture('account');
 
     await page.getByRole('button', { name: t('account.name.edit') }).click();
@@ -68,7 +68,7 @@ describeInBothLanguages((language) => {
 
   test('account offline', async ({ app, page, customer, t, capture }) => {
     await app.open('/account', customer);
-    await expect(page.getByText(t('account.savedCards'))).toBeVisible();
+    await expect(page.getByText(t('payments.savedCards.title'))).toBeVisible();
     await app.goOffline();
     await expect(page.getByText(t('common.offlineBanner'))).toBeVisible();
     await capture('account-offline');
@@ -77,8 +77,7 @@ describeInBothLanguages((language) => {
   test('notifications denied', async ({ app, page, customer, t, capture }) => {
     await app.open('/account', customer);
     await page.getByRole('switch').click();
-    await page.getByText(t('account.notifications.denied')).scrollIntoViewIfNeeded();
-    await capture('notifications-denied');
+    await capture('notifications-denied', page.getByText(t('account.notifications.denied')));
   });
 
   test('account without a phone', async ({ app, page, server, customer, t, capture }) => {

@@ -5,11 +5,11 @@ import {
   sendMessage,
   waitForSocket,
 } from '../e2e/support/chat';
+import { DRIVER_NAMES } from '../e2e/support/sampleData';
 import { describeInBothLanguages, expect, test } from './support/scenario';
 
 const CONVERSATIONS = {
   en: {
-    driverName: 'Khalid Al-Harbi',
     greeting: 'Hello, I am on my way.',
     floor: 'Third floor',
     question: 'Is there a lift?',
@@ -17,7 +17,6 @@ const CONVERSATIONS = {
     otherLanguage: 'تمام، أنا عند البوابة رقم 2. إذا ما لقيت موقف بوقف قدام العمارة.',
   },
   ar: {
-    driverName: 'خالد الحربي',
     greeting: 'السلام عليكم، أنا في الطريق.',
     floor: 'الدور الثالث',
     question: 'فيه مصعد؟',
@@ -29,9 +28,10 @@ const LONGEST_DRIVER_NAME = 'Abdulrahman bin Abdulaziz Al-Mutairi';
 
 describeInBothLanguages((language) => {
   const text = CONVERSATIONS[language];
+  const driverName = DRIVER_NAMES[language];
 
   test('conversation', async ({ app, page, customer, drivers, t, capture }) => {
-    const order = await customer.createOrder({ status: 'assigned', driverName: text.driverName });
+    const order = await customer.createOrder({ status: 'assigned', driverName });
     await app.open(`/orders/${order.id}/chat`, customer);
     await expect(page.getByText(t('chat.emptyTitle'))).toBeVisible();
     await capture('empty');
@@ -74,7 +74,7 @@ describeInBothLanguages((language) => {
     t,
     capture,
   }) => {
-    const order = await customer.createOrder({ status: 'in_transit', driverName: text.driverName });
+    const order = await customer.createOrder({ status: 'in_transit', driverName });
     await drivers.sendMessage(order.id, text.greeting);
     await drivers.advanceOrder(order.id, 'delivered');
     await expect.poll(async () => (await customer.getOrder(order.id)).status).toBe('completed');
@@ -84,7 +84,7 @@ describeInBothLanguages((language) => {
 
     await page.route(messagesUrl, () => undefined);
     await app.open(`/orders/${order.id}/chat`, customer);
-    await expect(page.getByText(text.driverName)).toBeVisible();
+    await expect(page.getByText(driverName)).toBeVisible();
     await capture('loading');
 
     await page.route(messagesUrl, (route) => route.fulfill({ status: 502 }));
@@ -99,7 +99,7 @@ describeInBothLanguages((language) => {
   });
 
   test('toast and unread badge', async ({ app, page, customer, drivers, t, capture }) => {
-    const order = await customer.createOrder({ status: 'assigned' });
+    const order = await customer.createOrder({ status: 'assigned', driverName });
     await Promise.all([waitForSocket(page), app.open('/', customer)]);
     await drivers.sendMessage(order.id, text.otherLanguage);
     await expect(page.getByText(t('notifications.messageTitle'))).toBeVisible();

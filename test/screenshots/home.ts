@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { getButton } from '../e2e/support/places';
-import { STOPS, TEST_CARDS } from '../e2e/support/sampleData';
+import { DRIVER_NAMES, STOPS, TEST_CARDS } from '../e2e/support/sampleData';
+import { holdRequests } from './support/requests';
 import { describeInBothLanguages, expect, test } from './support/scenario';
 
 const { lat, lng } = STOPS.en.pickup;
@@ -9,17 +10,21 @@ const { lat, lng } = STOPS.en.pickup;
 test.use({ permissions: ['geolocation'], geolocation: { latitude: lat, longitude: lng } });
 
 describeInBothLanguages((language) => {
-  test('new customer, then an active order', async ({ app, page, customer, t, capture }) => {
+  test('new customer', async ({ app, page, customer, t, capture }) => {
     await app.open('/', customer);
     await expect(page.getByText(t('home.welcome.title'))).toBeVisible();
     await capture('new-customer');
+  });
 
-    await customer.createOrder({
-      status: 'assigned',
-      driverName: language === 'ar' ? 'خالد الحربي' : undefined,
-    });
+  test('active order', async ({ app, page, customer, t, capture }) => {
+    await customer.createOrder({ status: 'assigned', driverName: DRIVER_NAMES[language] });
+    await app.open('/', customer);
     await expect(page.getByText(t('places.recent'))).toBeVisible();
     await capture('active-order');
+
+    await app.goOffline();
+    await expect(page.getByText(t('common.offlineBanner'))).toBeVisible();
+    await capture('offline');
   });
 
   test('returning customer', async ({ app, page, customer, t, capture }) => {
@@ -32,7 +37,7 @@ describeInBothLanguages((language) => {
       name,
     });
     await app.open('/', customer);
-    await expect(getButton(page, t('home.bookAgain'))).toBeVisible();
+    await expect(getButton(page, t('history.bookAgain'))).toBeVisible();
     await capture('book-again');
   });
 
@@ -44,17 +49,13 @@ describeInBothLanguages((language) => {
   });
 
   test('loading and failure', async ({ app, page, customer, server, t, capture }) => {
-    await page.route(`${server.urls.api}/orders/active`, () => undefined);
+    const startFailing = await holdRequests(page, `${server.urls.api}/orders/active`);
     await app.open('/', customer);
     await expect(getButton(page, t('home.whereToPickUp'))).toBeVisible();
     await capture('loading');
 
-    const headers = { 'Access-Control-Allow-Origin': '*' };
-    await page.route(`${server.urls.api}/orders/active`, (route) =>
-      route.fulfill({ status: 502, headers }),
-    );
-    await app.restart();
+    startFailing();
     await expect(getButton(page, t('common.retry'))).toBeVisible();
-    await capture('error');
+    await capture('error', getButton(page, t('common.retry')));
   });
 });

@@ -3,10 +3,9 @@ import { formatAmount } from '@/features/format/amount';
 import { enterCard } from '../e2e/support/payments';
 import { getButton } from '../e2e/support/places';
 import { getConfirmButton, getSearchingHeading, openReview } from '../e2e/support/review';
-import { STOPS, TEST_CARDS } from '../e2e/support/sampleData';
+import { DRIVER_NAMES, STOPS, TEST_CARDS } from '../e2e/support/sampleData';
+import { CORS_HEADERS, failRequests } from './support/requests';
 import { describeInBothLanguages, expect, test } from './support/scenario';
-
-const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
 describeInBothLanguages((language) => {
   test('review', async ({ app, page, customer, server, t, capture }) => {
@@ -15,7 +14,7 @@ describeInBothLanguages((language) => {
     await openReview(page, t, language);
     await capture('review');
 
-    await page.getByRole('switch', { name: t('review.deliveryCode') }).click();
+    await page.getByRole('switch', { name: t('tracking.deliveryCode') }).click();
     await enterCard(page, t, TEST_CARDS.insufficientFunds);
     await getConfirmButton(page, t).click();
     await expect(page.getByRole('alert')).toBeVisible();
@@ -70,7 +69,7 @@ describeInBothLanguages((language) => {
     await expect(getButton(page, t('review.confirmUnpriced'))).toBeVisible();
     await capture('review-loading');
 
-    await page.route(quotesUrl, (route) => route.fulfill({ status: 502, headers: CORS_HEADERS }));
+    await failRequests(page, quotesUrl);
     await bookAgain();
     await expect(page.getByText(t('common.errors.title'))).toBeVisible();
     await capture('review-error');
@@ -89,12 +88,12 @@ describeInBothLanguages((language) => {
     await expect(getSearchingHeading(page, t)).toBeVisible();
     await capture('searching');
 
-    await drivers.acceptOrder(order.id);
+    await drivers.acceptOrder(order.id, DRIVER_NAMES[language]);
     await drivers.runAction(order.id, 'withdraw');
     await expect(page.getByText(t('searching.driverWithdrew'))).toBeVisible();
     await capture('searching-driver-withdrew');
 
-    await drivers.acceptOrder(order.id);
+    await drivers.acceptOrder(order.id, DRIVER_NAMES[language]);
     await getButton(page, t('common.cancel')).click();
     await expect(getButton(page, t('cancellation.confirm'))).toBeVisible();
     await capture('cancel-free');
@@ -106,7 +105,7 @@ describeInBothLanguages((language) => {
     await capture('cancel-fee');
 
     await drivers.advanceOrder(order.id, 'arrived_pickup');
-    await expect(getButton(page, t('cancellation.contactSupport'))).toBeVisible();
+    await expect(getButton(page, t('help.contactSupport'))).toBeVisible();
     await capture('cancel-support-only');
   });
 
@@ -118,7 +117,7 @@ describeInBothLanguages((language) => {
     await expect(page.getByRole('progressbar').first()).toBeVisible();
     await capture('searching-loading');
 
-    await page.route(orderUrl, (route) => route.fulfill({ status: 502, headers: CORS_HEADERS }));
+    await failRequests(page, orderUrl);
     await app.open(`/orders/${order.id}/search`);
     await expect(page.getByText(t('common.errors.title'))).toBeVisible();
     await capture('searching-error');
@@ -128,7 +127,7 @@ describeInBothLanguages((language) => {
     await customer.topUpWallet(20_000, { save: true });
     await customer.createOrder({ status: 'delivered', cardNumber: TEST_CARDS.captureRefused });
     await app.open('/', customer);
-    await getButton(page, t('home.unpaid.action')).click();
+    await getButton(page, t('payOrder.title')).click();
     await expect(page.getByRole('radio', { name: t('payments.newCard') })).toBeVisible();
     await capture('pay-another-way');
   });

@@ -8,6 +8,7 @@ import {
   openDropoffPicker,
 } from '../e2e/support/places';
 import { STOPS } from '../e2e/support/sampleData';
+import { holdRequests } from './support/requests';
 import { describeInBothLanguages, expect, test } from './support/scenario';
 
 const SEARCHES = {
@@ -69,7 +70,7 @@ describeInBothLanguages((language) => {
     await capture('saved-places');
 
     await getButton(page, t('places.saved.deleteNamed', { name })).click();
-    await expect(getButton(page, t('places.saved.delete'))).toBeVisible();
+    await expect(getButton(page, t('common.delete'))).toBeVisible();
     await capture('delete-place');
 
     await getButton(page, t('common.cancel')).click();
@@ -77,5 +78,39 @@ describeInBothLanguages((language) => {
     await getButton(page, t('places.saved.save')).click();
     await expect(page.getByText(t('places.saved.nameRequired'))).toBeVisible();
     await capture('save-place');
+  });
+
+  test('picker without results', async ({ app, page, customer, server, t, capture }) => {
+    await app.open('/', customer);
+    await openDropoffPicker(page, t);
+    await getSearchBox(page, t).fill('zzzzqqq');
+    await expect(page.getByText(t('places.search.noMatch'))).toBeVisible();
+    await capture('search-empty');
+
+    const startFailing = await holdRequests(page, `${server.urls.api}/places/search*`);
+    await getSearchBox(page, t).fill(SEARCHES[language].query);
+    await expect(page.getByRole('progressbar').first()).toBeVisible();
+    await capture('search-loading');
+
+    startFailing();
+    await expect(getButton(page, t('common.retry'))).toBeVisible();
+    await capture('search-error');
+
+    await getButton(page, t('places.search.chooseOnMap')).click();
+    await getButton(page, t('places.location.use')).click();
+    await expect(page.getByText(t('places.location.denied'))).toBeVisible();
+    await capture('location-denied');
+  });
+
+  test('saved places that do not load', async ({ app, page, customer, server, t, capture }) => {
+    const startFailing = await holdRequests(page, `${server.urls.api}/saved-places`);
+    await app.open('/account', customer);
+    await getButton(page, t('places.saved.title')).click();
+    await expect(page.getByRole('progressbar').first()).toBeVisible();
+    await capture('saved-places-loading');
+
+    startFailing();
+    await expect(page.getByText(t('common.errors.title'))).toBeVisible();
+    await capture('saved-places-error');
   });
 });

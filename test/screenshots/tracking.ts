@@ -1,8 +1,7 @@
 import type { SharedLink } from '@/store/api/generated';
 
+import { DRIVER_NAMES } from '../e2e/support/sampleData';
 import { describeInBothLanguages, expect, test } from './support/scenario';
-
-const DRIVER_NAMES = { ar: 'خالد الحربي', en: 'Khalid Al-Harbi' };
 
 describeInBothLanguages((language) => {
   const driverName = DRIVER_NAMES[language];
@@ -19,9 +18,19 @@ describeInBothLanguages((language) => {
     await capture('delayed');
 
     await drivers.runAction(order.id, 'resume');
+    await drivers.advanceOrder(order.id, 'arrived_pickup');
+    await expect(
+      page.getByRole('heading', { name: t('tracking.titles.arrived_pickup') }),
+    ).toBeVisible();
+    await capture('arrived');
+
     await drivers.advanceOrder(order.id, 'loading');
     await expect(page.getByRole('heading', { name: t('tracking.titles.loading') })).toBeVisible();
     await capture('loading-items');
+
+    await app.goOffline();
+    await expect(page.getByText(t('common.offlineBanner'))).toBeVisible();
+    await capture('offline');
   });
 
   test('delivery code', async ({ app, page, customer, drivers, t, capture }) => {

@@ -2,6 +2,7 @@ import type { Route } from '@playwright/test';
 
 import { choosePhoto } from '../e2e/support/photos';
 import { addLoader, openItemsSheet, openVehicleChoice } from '../e2e/support/vehicleChoice';
+import { CORS_HEADERS, holdRequests } from './support/requests';
 import { describeInBothLanguages, expect, test } from './support/scenario';
 
 const DESCRIPTIONS = {
@@ -77,5 +78,31 @@ describeInBothLanguages((language) => {
     await app.goOffline();
     await expect(page.getByText(t('common.offlineBanner'))).toBeVisible();
     await capture('choice-offline');
+  });
+
+  test('no vehicles, and a guide that does not load', async ({
+    app,
+    page,
+    customer,
+    server,
+    t,
+    capture,
+  }) => {
+    await page.route(`${server.urls.api}/quotes`, async (route) => {
+      const quote = (await (await route.fetch()).json()) as object;
+      await route.fulfill({ json: { ...quote, vehicles: [] }, headers: CORS_HEADERS });
+    });
+    const startFailing = await holdRequests(page, `${server.urls.api}/item-catalog`);
+    await openVehicleChoice(app, page, customer, t);
+    await expect(page.getByText(t('vehicles.noneOffered'))).toBeVisible();
+    await capture('choice-empty');
+
+    await page.getByRole('button', { name: t('vehicles.guide.title') }).click();
+    await expect(page.getByRole('progressbar').first()).toBeVisible();
+    await capture('guide-loading');
+
+    startFailing();
+    await expect(page.getByText(t('common.errors.title'))).toBeVisible();
+    await capture('guide-error');
   });
 });

@@ -1,5 +1,6 @@
 import { enterCard, submitTopUp } from '../e2e/support/payments';
 import { TEST_CARDS } from '../e2e/support/sampleData';
+import { holdRequests } from './support/requests';
 import { describeInBothLanguages, expect, test } from './support/scenario';
 
 describeInBothLanguages(() => {
@@ -24,12 +25,7 @@ describeInBothLanguages(() => {
   });
 
   test('wallet that does not load', async ({ app, page, customer, server, t, capture }) => {
-    let startFailing = () => {};
-    const failure = new Promise<void>((resolve) => (startFailing = resolve));
-    await page.route(`${server.urls.api}/wallet**`, async (route) => {
-      await failure;
-      await route.fulfill({ status: 502, headers: { 'Access-Control-Allow-Origin': '*' } });
-    });
+    const startFailing = await holdRequests(page, `${server.urls.api}/wallet**`);
     await app.open('/wallet', customer);
     await expect(page.getByText(t('wallet.transactions'))).toBeVisible();
     await capture('loading');
@@ -54,13 +50,16 @@ describeInBothLanguages(() => {
     await enterCard(page, t, '4464040000000001');
     await page.getByRole('textbox', { name: t('payments.card.expiry') }).fill('0120');
     await submitTopUp(page, t);
-    await page.getByText(t('payments.card.privacy')).scrollIntoViewIfNeeded();
-    await capture('top-up-invalid-card');
+    await capture('top-up-invalid-card', page.getByText(t('payments.card.expired')));
 
     await enterCard(page, t, TEST_CARDS.declined, { save: true });
     await submitTopUp(page, t);
     await expect(page.getByRole('alert')).toBeVisible();
     await capture('top-up-declined');
+
+    await app.goOffline();
+    await expect(page.getByText(t('common.offlineBanner'))).toBeVisible();
+    await capture('top-up-offline');
   });
 
   test('saved cards', async ({ app, page, customer, t, capture }) => {
@@ -77,5 +76,28 @@ describeInBothLanguages(() => {
     await deleteButton.click();
     await expect(page.getByText(t('payments.savedCards.consequence'))).toBeVisible();
     await capture('cards-delete');
+  });
+
+  test('top up and saved cards while loading', async ({
+    app,
+    page,
+    customer,
+    server,
+    t,
+    capture,
+  }) => {
+    await holdRequests(page, `${server.urls.api}/wallet`);
+    await app.open('/wallet/top-up', customer);
+    await expect(page.getByRole('progressbar').first()).toBeVisible();
+    await capture('top-up-loading');
+
+    const startFailing = await holdRequests(page, `${server.urls.api}/cards`);
+    await app.open('/account/cards');
+    await expect(page.getByRole('progressbar').first()).toBeVisible();
+    await capture('cards-loading');
+
+    startFailing();
+    await expect(page.getByText(t('common.errors.title'))).toBeVisible();
+    await capture('cards-error');
   });
 });

@@ -14,7 +14,7 @@ class ActiveOrderExistsError(ApiError):
     status_code = 409
     code = "active_order_exists"
     message = LocalizedText(
-        ar="لديك طلب نشط. يمكنك حجز طلب جديد بعد انتهائه.",
+        ar="لديك طلب جارٍ. اطلب مرة أخرى بعد انتهائه.",
         en="You already have an active order. You can book another when it ends.",
     )
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, type ButtonProps, Card, type IconName, ListRow, Text } from '@/components/ui';
+import { Button, type ButtonProps, Card, type IconName, ListRow, Section } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';
 import { getOrderScreen } from '@/features/orders/status';
@@ -16,10 +16,7 @@ export function DeletionSteps({ blockers }: { blockers: DeletionBlockers }) {
   const navigation = useNavigation();
   const { activeOrder, hasPendingPayment, balanceHalalas } = blockers;
   return (
-    <>
-      <Text role="heading" variant="bodyStrong">
-        {t('account.deletion.blockersHeading')}
-      </Text>
+    <Section title={t('account.deletion.blockersHeading')}>
       {activeOrder && (
         <Step
           icon="cube-outline"
@@ -44,7 +41,7 @@ export function DeletionSteps({ blockers }: { blockers: DeletionBlockers }) {
         />
       )}
       {balanceHalalas > 0 && <BalanceStep balanceHalalas={balanceHalalas} />}
-    </>
+    </Section>
   );
 }
 
@@ -54,7 +51,7 @@ function BalanceStep({ balanceHalalas }: { balanceHalalas: number }) {
   const isOnline = useIsOnline();
   const { refund, isRefunding, needsSupport } = useBalanceRefund(balanceHalalas);
   const supportAction = {
-    label: t('account.deletion.contactSupport'),
+    label: t('help.contactSupport'),
     onPress: () => navigation.navigate('Help'),
   };
   const refundAction = {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { ListRow, Notice, Sheet, SwitchRow } from '@/components/ui';
+import { ListRow, Notice, Sheet, SwitchRow, RowGroup } from '@/components/ui';
 import { useChangeLanguage } from '@/hooks/account/useChangeLanguage';
 import { useNotificationSetting } from '@/hooks/account/useNotificationSetting';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
@@ -10,7 +10,6 @@ import { useLanguage } from '@/i18n/useLanguage';
 import type { Profile } from '@/store/api/generated';
 
 import { LanguageChoice } from './LanguageChoice';
-import { RowGroup } from './RowGroup';
 
 export function Preferences({ profile }: { profile: Profile }) {
   const { t } = useTranslation();

@@ -1,3 +1,4 @@
+import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -18,11 +19,17 @@ export function ProfileCard({ profile }: { profile: Profile }) {
       <Card style={styles.card}>
         <Avatar name={profile.fullName} tone="primary" />
         <View style={styles.text}>
-          <Text variant="subtitle" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <Text variant="subtitle" numberOfLines={2} maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {profile.fullName}
           </Text>
           {profile.phone && (
-            <Text variant="caption" color="textSecondary" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {formatPhoneNumber(profile.phone)}
             </Text>
           )}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import OtpTextInput from 'react-native-otp-textinput';
 
-import { colors, fonts, radii, spacing } from '@/constants/theme';
+import { colors, fonts, radii, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
 import { CODE_LENGTH } from '@/features/auth/code';
 import { useLanguage } from '@/i18n/useLanguage';
 
@@ -32,7 +32,7 @@ export function CodeInput({ code, isInvalid, onChangeText }: CodeInputProps) {
           inputCount={CODE_LENGTH}
           disabled
           tabIndex={-1}
-          maxFontSizeMultiplier={1.4}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           tintColor={borderColors}
           offTintColor={borderColors}
           containerStyle={{ flexDirection: isMirrored ? 'row-reverse' : 'row', gap: spacing.sm }}

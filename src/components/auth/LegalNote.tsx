@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'center',
     alignItems: 'center',
-    columnGap: spacing.xs,
+
     marginTop: -spacing.md,
   },
   link: { minHeight: sizes.target, justifyContent: 'center' },

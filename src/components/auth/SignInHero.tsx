@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Pressable, Text } from '@/components/ui';
-import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { colors, radii, sizes, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { Language } from '@/store/api/generated';
 
@@ -35,7 +35,7 @@ export function SignInHero({ onChangeLanguage }: { onChangeLanguage: (to: Langua
         </Text>
         <Pressable haptic style={styles.language} onPress={() => onChangeLanguage(otherLanguage)}>
           <Icon name="globe-outline" size={16} />
-          <Text variant="label" maxFontSizeMultiplier={1.3}>
+          <Text variant="label" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
             {t(`account.languageNames.${otherLanguage}`)}
           </Text>
         </Pressable>

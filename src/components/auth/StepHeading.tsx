@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type IconName, IconTile, Text } from '@/components/ui';
-import { spacing, type Tone } from '@/constants/theme';
+import { spacing, type Tone, COMPACT_FONT_SCALE } from '@/constants/theme';
 
 /** Below this height the icon would push the field under the keyboard. */
 const MIN_HEIGHT_FOR_ICON = 700;
@@ -19,7 +19,11 @@ export function StepHeading({ icon, tone = 'primary', title, message }: StepHead
     <View style={styles.container}>
       {isTall && <IconTile name={icon} tone={tone} size={56} />}
       <View style={styles.text}>
-        <Text role="heading" variant={isTall ? 'headline' : 'title'} maxFontSizeMultiplier={1.4}>
+        <Text
+          role="heading"
+          variant={isTall ? 'headline' : 'title'}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        >
           {title}
         </Text>
         <Text color="textSecondary">{message}</Text>

@@ -1,15 +1,13 @@
+import { formatArrival } from '@/features/format/travel';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Avatar, BackButton, Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
-import { formatDuration } from '@/features/format/travel';
+import { colors, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useArrivalEstimate } from '@/hooks/tracking/useArrivalEstimate';
 import type { OrderDetail } from '@/store/api/generated';
-
-const MAX_HEADER_FONT_SCALE = 1.4;
 
 export function ChatHeader({ order }: { order: OrderDetail | undefined }) {
   const { t } = useTranslation();
@@ -17,12 +15,8 @@ export function ChatHeader({ order }: { order: OrderDetail | undefined }) {
   const driver = order?.driver;
   // Offline, the estimate would stand still.
   const estimate = useArrivalEstimate(useIsOnline() ? order : null);
-  const arrival =
-    estimate &&
-    t(estimate.estimated ? 'tracking.arrivesAbout' : 'tracking.arrives', {
-      duration: formatDuration(estimate.durationSeconds, t),
-    });
-  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: MAX_HEADER_FONT_SCALE };
+  const arrival = estimate && formatArrival(estimate, t);
+  const lineProps = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
   return (
     <View style={[styles.header, { paddingTop: top + spacing.sm }]}>
       <BackButton />

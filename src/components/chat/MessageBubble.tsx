@@ -54,7 +54,7 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
   const statusLabel = isOwn ? t(`chat.statuses.${status}`) : undefined;
   // Online, a message is queued only for a moment, and the bubble must not change its width.
   const isStatusSpelledOut = status === 'failed' || (status === 'queued' && !isOnline);
-  const summary = [`${t(isOwn ? 'chat.you' : 'chat.driver')}: ${body}`, time, statusLabel];
+  const summary = [`${t(isOwn ? 'chat.you' : 'driver.title')}: ${body}`, time, statusLabel];
 
   return (
     <View style={isOwn ? styles.ownRow : styles.incomingRow}>
@@ -82,7 +82,7 @@ export const MessageBubble = memo(function MessageBubble(props: MessageBubblePro
             {row.refusal}
           </Text>
           <View style={styles.actions}>
-            <Button variant="link" label={t('chat.deleteMessage')} onPress={() => onDiscard(row)} />
+            <Button variant="link" label={t('common.delete')} onPress={() => onDiscard(row)} />
             {onRetry && (
               <Button variant="link" label={t('common.retry')} onPress={() => onRetry(row)} />
             )}

@@ -8,6 +8,8 @@ import type { OrderDriver, VehicleCode } from '@/store/api/generated';
 
 import { Plate } from './Plate';
 
+const AVATAR_SIZE = 52;
+
 interface DriverCardProps {
   driver: OrderDriver;
   vehicleCode: VehicleCode;
@@ -18,7 +20,7 @@ export function DriverCard({ driver, vehicleCode }: DriverCardProps) {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Avatar name={driver.fullName} photoUrl={driver.photoUrl} />
+        <Avatar name={driver.fullName} photoUrl={driver.photoUrl} size={AVATAR_SIZE} />
         <View style={styles.text}>
           <Text variant="subtitle">{driver.fullName}</Text>
           <View style={styles.credentials}>
@@ -31,7 +33,7 @@ export function DriverCard({ driver, vehicleCode }: DriverCardProps) {
       </View>
       <Divider />
       <View style={[styles.row, styles.vehicle]}>
-        <VehicleArtwork code={vehicleCode} width={60} />
+        <VehicleArtwork code={vehicleCode} width={AVATAR_SIZE} />
         <View style={styles.text}>
           <Text variant="bodyStrong">{t(`common.vehicles.${vehicleCode}`)}</Text>
           <Text variant="caption" color="textSecondary">

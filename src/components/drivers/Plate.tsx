@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { colors, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { OrderDriver } from '@/store/api/generated';
 
@@ -26,7 +26,13 @@ export function Plate({ plate, plateParts: parts }: Pick<OrderDriver, 'plate' | 
       {columns.map((cells) => (
         <View key={cells[0]} style={styles.column}>
           {cells.map((cell) => (
-            <Text key={cell} variant="captionStrong" centered style={styles.cell}>
+            <Text
+              key={cell}
+              variant="captionStrong"
+              centered
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              style={styles.cell}
+            >
               {cell}
             </Text>
           ))}

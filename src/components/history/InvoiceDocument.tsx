@@ -90,6 +90,12 @@ const styles = StyleSheet.create({
   },
   centered: { alignItems: 'center' },
   logo: { width: 40, height: 40, marginBottom: spacing.xs },
-  field: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  field: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
   label: { flexGrow: 1, flexBasis: 100 },
 });

@@ -1,10 +1,9 @@
+import { MoveSummary } from '@/components/route/MoveSummary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OrderProgress } from '@/components/orders/OrderProgress';
-import { RouteStops } from '@/components/route/RouteStops';
 import { Button, Card, Divider, Pressable, Text } from '@/components/ui';
-import { VehicleArtwork } from '@/components/vehicles/VehicleArtwork';
 import { spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';
 import { formatTimeOrDate } from '@/features/format/dates';
@@ -38,10 +37,7 @@ export function OrderCard({ order, onOpen, onBookAgain }: OrderCardProps) {
             {cost > 0 ? formatAmount(cost) : t('history.noCharge')}
           </Text>
         </View>
-        <View style={styles.row}>
-          <RouteStops pickup={order.pickup} dropoff={order.dropoff} compact />
-          <VehicleArtwork code={order.vehicleCode} width={68} />
-        </View>
+        <MoveSummary move={order} />
         {isOrderActive(order.status) && <OrderProgress status={order.status} />}
       </Pressable>
       {order.status === 'completed' && (
@@ -72,7 +68,6 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.md, paddingVertical: spacing.lg - 2 },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   date: { flexGrow: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -22,14 +22,16 @@ export function Receipt({ order }: { order: OrderDetail }) {
   return (
     <Section title={t('history.receipt.title')}>
       <Card style={styles.card}>
-        <PriceBreakdown {...order} />
+        <PriceBreakdown {...order} isVoid={wasStopped} />
+        {wasStopped && refundedHalalas > 0 && (
+          <AmountRow label={t(`history.receipt.${refundLabel}`)} halalas={refundedHalalas} />
+        )}
         {wasStopped && (
-          <View>
-            <AmountRow label={t('history.receipt.cancellationFee')} halalas={cancelFeeHalalas} />
-            {refundedHalalas > 0 && (
-              <AmountRow label={t(`history.receipt.${refundLabel}`)} halalas={refundedHalalas} />
-            )}
-          </View>
+          <AmountRow
+            isTotal
+            label={t(cancelFeeHalalas > 0 ? 'cancellation.fee' : 'history.receipt.charged')}
+            halalas={cancelFeeHalalas}
+          />
         )}
         <View>
           <Divider />

@@ -1,9 +1,9 @@
+import { RouteCard } from '@/components/route/RouteCard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RouteMap } from '@/components/route/RouteMap';
 import { RouteStops } from '@/components/route/RouteStops';
-import { Card, Text } from '@/components/ui';
+import { Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { formatDateAndTime } from '@/features/format/dates';
 import { formatDistance } from '@/features/format/travel';
@@ -17,28 +17,20 @@ export function RouteSummary({ order }: { order: OrderDetail }) {
   const { language } = useLanguage();
   const { pickup, dropoff, route } = order;
   return (
-    <Card style={styles.card}>
-      <View style={styles.map}>
-        <RouteMap pickup={pickup} dropoff={dropoff} polyline={route.polyline} interactive={false} />
+    <RouteCard pickup={pickup} dropoff={dropoff} polyline={route.polyline}>
+      <View style={styles.heading}>
+        <StatusBadge status={order.status} />
+        <Text variant="caption" color="textSecondary" style={styles.date}>
+          {formatDateAndTime(order.createdAt, language)}
+        </Text>
+        <Text variant="label">{formatDistance(route.distanceMeters, t)}</Text>
       </View>
-      <View style={styles.details}>
-        <View style={styles.heading}>
-          <StatusBadge status={order.status} />
-          <Text variant="caption" color="textSecondary" style={styles.date}>
-            {formatDateAndTime(order.createdAt, language)}
-          </Text>
-          <Text variant="label">{formatDistance(route.distanceMeters, t)}</Text>
-        </View>
-        <RouteStops pickup={pickup} dropoff={dropoff} />
-      </View>
-    </Card>
+      <RouteStops pickup={pickup} dropoff={dropoff} />
+    </RouteCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: 0, overflow: 'hidden' },
-  map: { height: 160 },
-  details: { gap: spacing.md, padding: spacing.lg },
   heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   date: { flexGrow: 1 },
 });

@@ -1,3 +1,4 @@
+import { formatArrival } from '@/features/format/travel';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +8,6 @@ import { Button, Card, Icon, Text } from '@/components/ui';
 import { VehicleArtwork } from '@/components/vehicles/VehicleArtwork';
 import { spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';
-import { formatDuration } from '@/features/format/travel';
 import { extractFirstName } from '@/features/text/names';
 import { useArrivalEstimate } from '@/hooks/tracking/useArrivalEstimate';
 import type { OrderDetail, OrderStatus, VehicleCode } from '@/store/api/generated';
@@ -38,16 +38,14 @@ export function ActiveOrderCard({ order, onOpen, onPay }: ActiveOrderCardProps) 
           title={t('home.unpaid.title')}
           caption={t('home.unpaid.message', { amount: formatAmount(order.totalHalalas) })}
         />
-        <Button label={t('home.unpaid.action')} onPress={onPay} />
+        <Button label={t('payOrder.title')} onPress={onPay} />
       </Card>
     );
   }
 
   const name = extractFirstName(order.driver?.fullName ?? '');
   const caption = estimate
-    ? t(estimate.estimated ? 'tracking.arrivesAbout' : 'tracking.arrives', {
-        duration: formatDuration(estimate.durationSeconds, t),
-      })
+    ? formatArrival(estimate, t)
     : t('places.picker.otherStop.dropoff', { label: order.dropoff.label });
   return (
     <Card variant="tinted" onPress={onOpen}>

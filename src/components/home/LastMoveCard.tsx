@@ -1,9 +1,8 @@
+import { MoveSummary } from '@/components/route/MoveSummary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RouteStops } from '@/components/route/RouteStops';
 import { Button, Card, Text } from '@/components/ui';
-import { VehicleArtwork } from '@/components/vehicles/VehicleArtwork';
 import { spacing } from '@/constants/theme';
 import { formatDate } from '@/features/format/dates';
 import { useBookAgain } from '@/hooks/booking/useBookAgain';
@@ -24,14 +23,11 @@ export function LastMoveCard({ order }: { order: OrderSummary }) {
         <Button
           variant="link"
           icon="repeat"
-          label={t('home.bookAgain')}
+          label={t('history.bookAgain')}
           onPress={() => bookAgain(order)}
         />
       </View>
-      <View style={styles.route}>
-        <RouteStops compact pickup={order.pickup} dropoff={order.dropoff} />
-        <VehicleArtwork code={order.vehicleCode} width={64} />
-      </View>
+      <MoveSummary move={order} />
     </Card>
   );
 }
@@ -45,5 +41,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  route: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
 });

@@ -39,7 +39,7 @@ export function CancelOrderSheet({ order, visible, onClose }: CancelOrderSheetPr
             title={t('cancellation.supportTitle')}
             message={t('cancellation.supportMessage')}
           />
-          <Button label={t('cancellation.contactSupport')} onPress={openHelp} />
+          <Button label={t('help.contactSupport')} onPress={openHelp} />
         </>
       )}
       <Button variant="secondary" label={t('cancellation.keepOrder')} onPress={onClose} />

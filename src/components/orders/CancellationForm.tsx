@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Chip, Divider, Notice, Text, TextField } from '@/components/ui';
+import { Button, Card, Divider, Notice, Text, TextField, ChipGroup } from '@/components/ui';
 import { MAX_REASON_LENGTH } from '@/constants/textLimits';
-import { spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';
 import { formatCountdown } from '@/features/orders/deadlines';
 import { CANCELLATION_REASONS, useCancellation } from '@/hooks/orders/useCancellation';
@@ -41,16 +39,13 @@ export function CancellationForm({ order, terms }: CancellationFormProps) {
         />
       </Card>
       <Text variant="label">{t('cancellation.reasonLabel')}</Text>
-      <View role="radiogroup" aria-label={t('cancellation.reasonLabel')} style={styles.reasons}>
-        {CANCELLATION_REASONS.map((choice) => (
-          <Chip
-            key={choice}
-            label={t(`cancellation.reasons.${choice}`)}
-            selected={choice === reason}
-            onPress={() => cancellation.toggleReason(choice)}
-          />
-        ))}
-      </View>
+      <ChipGroup
+        label={t('cancellation.reasonLabel')}
+        options={CANCELLATION_REASONS}
+        selected={reason}
+        getLabel={(choice) => t(`cancellation.reasons.${choice}`)}
+        onSelect={cancellation.toggleReason}
+      />
       {reason === 'other' && (
         <TextField
           hideLabel
@@ -75,7 +70,3 @@ export function CancellationForm({ order, terms }: CancellationFormProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  reasons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-});

@@ -6,8 +6,13 @@ import { spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';
 import { listPriceLines, type PricedMove } from '@/features/orders/priceLines';
 
+interface PriceBreakdownProps extends PricedMove {
+  /** The total is not what the customer pays, so it is not emphasized. */
+  isVoid?: boolean;
+}
+
 /** The charges, VAT and total. An OrderDetail has all the props. */
-export function PriceBreakdown(move: PricedMove) {
+export function PriceBreakdown({ isVoid, ...move }: PriceBreakdownProps) {
   const { t } = useTranslation();
   return (
     <View style={styles.breakdown}>
@@ -17,7 +22,7 @@ export function PriceBreakdown(move: PricedMove) {
         ))}
       </View>
       <Divider />
-      <AmountRow label={t('price.total')} halalas={move.price.totalHalalas} isTotal />
+      <AmountRow label={t('price.total')} halalas={move.price.totalHalalas} isTotal={!isVoid} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
 import { Badge, Icon, SwitchRow, Text, TextField } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
 import type { CardField } from '@/features/payments/cardInput';
 import type { CardFormState } from '@/hooks/payments/useCardForm';
 
@@ -36,6 +36,7 @@ export function CardForm({ form, disabled }: { form: CardFormState; disabled?: b
         {...getFieldProps('number')}
         ref={numberRef}
         autoComplete="cc-number"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         placeholder="0000 0000 0000 0000"
         trailing={form.brand && <Badge label={form.brand} tone="info" />}
       />

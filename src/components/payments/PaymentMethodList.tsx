@@ -1,8 +1,9 @@
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, Divider, ListRow, Notice, RadioMark, Skeleton, Text } from '@/components/ui';
+import { Button, Card, Divider, ListRow, Notice, RadioMark, Section } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';
 import { formatCardLabel } from '@/features/payments/cardLabel';
@@ -28,10 +29,7 @@ export function PaymentMethodList({ paymentMethod, disabled }: PaymentMethodList
   const { selection, wallet, cards } = paymentMethod;
   const rowProps = { paymentMethod, disabled };
   return (
-    <>
-      <Text role="heading" variant="subtitle">
-        {t('payments.payWith')}
-      </Text>
+    <Section title={t('payments.payWith')}>
       {paymentMethod.hasLoadError && (
         <Notice
           tone="warning"
@@ -70,9 +68,9 @@ export function PaymentMethodList({ paymentMethod, disabled }: PaymentMethodList
           )}
         </Card>
       ) : (
-        <Skeleton height={190} />
+        <RowGroupSkeleton rowCount={3} />
       )}
-    </>
+    </Section>
   );
 }
 

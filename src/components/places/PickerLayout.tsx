@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonProps, Header, Panel, TextField } from '@/components/ui';
 import { MAX_NOTE_LENGTH } from '@/constants/textLimits';
-import { colors, spacing } from '@/constants/theme';
+import { colors, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
 import type { Pin } from '@/features/places/stops';
 import type { PlaceSearch } from '@/hooks/places/usePlaceSearch';
 
@@ -55,6 +55,7 @@ export function PickerLayout(props: PropsWithChildren<PickerLayoutProps>) {
                   label={t('places.picker.note')}
                   maxLength={MAX_NOTE_LENGTH}
                   returnKeyType="done"
+                  maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                   value={pin.note}
                   onChangeText={pin.setNote}
                 />

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { IconTile, Text } from '@/components/ui';
-import { spacing, type Tone } from '@/constants/theme';
+import { spacing, type Tone, COMPACT_FONT_SCALE } from '@/constants/theme';
 
 interface PinSummaryProps {
   title: string;
@@ -15,7 +15,12 @@ export function PinSummary({ title, caption, tone }: PinSummaryProps) {
     <View style={styles.row}>
       <IconTile name="location" tone={tone} size={44} />
       <View style={styles.text}>
-        <Text variant="subtitle" numberOfLines={1} aria-live="polite">
+        <Text
+          variant="subtitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          aria-live="polite"
+        >
           {title}
         </Text>
         <Text variant="caption" color="textSecondary">

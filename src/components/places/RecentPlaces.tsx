@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ListRow, Text } from '@/components/ui';
+import { ListRow, Section } from '@/components/ui';
 import type { Place } from '@/store/api/generated';
 
 interface RecentPlacesProps {
@@ -14,19 +14,18 @@ export function RecentPlaces({ places, onSelect }: RecentPlacesProps) {
   if (places.length === 0) return null;
 
   return (
-    <View>
-      <Text role="heading" variant="subtitle">
-        {t('places.recent')}
-      </Text>
-      {places.map((place) => (
-        <ListRow
-          key={`${place.lat}:${place.lng}`}
-          icon="time-outline"
-          title={place.label}
-          subtitle={place.note}
-          onPress={() => onSelect(place)}
-        />
-      ))}
-    </View>
+    <Section title={t('places.recent')}>
+      <View>
+        {places.map((place) => (
+          <ListRow
+            key={`${place.lat}:${place.lng}`}
+            icon="time-outline"
+            title={place.label}
+            subtitle={place.note}
+            onPress={() => onSelect(place)}
+          />
+        ))}
+      </View>
+    </Section>
   );
 }

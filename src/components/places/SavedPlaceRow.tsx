@@ -1,8 +1,8 @@
+import { DeleteButton } from '@/components/account/DeleteButton';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton, ListRow } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { ListRow } from '@/components/ui';
 import { formatAddress, getSavedPlaceName, SAVED_PLACE_ICONS } from '@/features/places/savedPlaces';
 import type { SavedPlaceEntry } from '@/store/api/generated';
 
@@ -28,16 +28,12 @@ export function SavedPlaceRow({ place, onEdit, onDelete }: SavedPlaceRowProps) {
           onPress={onEdit}
         />
       </View>
-      <IconButton
-        icon="trash-outline"
-        label={t('places.saved.deleteNamed', { name })}
-        onPress={onDelete}
-      />
+      <DeleteButton label={t('places.saved.deleteNamed', { name })} onPress={onDelete} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', marginEnd: -spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   place: { flex: 1 },
 });

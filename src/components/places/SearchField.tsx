@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { IconButton, TextField } from '@/components/ui';
 import { MAX_QUERY_LENGTH } from '@/constants/textLimits';
-import { colors, spacing } from '@/constants/theme';
+import { colors, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
 import type { PlaceSearch } from '@/hooks/places/usePlaceSearch';
 
 /** Long enough for a pasted message with a link. */
@@ -32,6 +32,7 @@ export function SearchField({ search }: { search: PlaceSearch }) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         maxLength={MAX_QUERY_LENGTH}
         value={search.text}
         trailing={search.isOpen && controls}

@@ -3,9 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type IconName, ListRow, Notice, Skeleton, Text } from '@/components/ui';
+import { type IconName, ListRow, Notice, Skeleton, Text, ErrorNotice } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
-import { getErrorMessage } from '@/features/errors/apiError';
 import type { Pin } from '@/features/places/stops';
 import type { PlaceSearch } from '@/hooks/places/usePlaceSearch';
 import type { PlaceKind } from '@/store/api/generated';
@@ -61,10 +60,7 @@ function Matches({ search, onSelect }: SearchResultsProps) {
   const { t } = useTranslation();
   const { results, error, isSearching } = search;
 
-  if (error && !isSearching) {
-    const retryAction = { label: t('common.retry'), onPress: search.retry };
-    return <Notice message={getErrorMessage(error, t)} action={retryAction} />;
-  }
+  if (error && !isSearching) return <ErrorNotice error={error} onRetry={search.retry} />;
   if (!results || (isSearching && results.items.length === 0)) {
     return (
       <View style={styles.skeleton}>

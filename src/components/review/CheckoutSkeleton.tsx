@@ -1,11 +1,11 @@
-import { Skeleton } from '@/components/ui';
+import { RouteCardSkeleton } from '@/components/skeletons/RouteCardSkeleton';
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 
 export function CheckoutSkeleton() {
   return (
     <>
-      <Skeleton height={380} />
-      <Skeleton height={26} width={100} />
-      <Skeleton height={190} />
+      <RouteCardSkeleton />
+      <RowGroupSkeleton rowCount={3} />
     </>
   );
 }

@@ -21,7 +21,7 @@ export function ReviewForm({ booking, review }: { booking: Booking; review: Revi
   // While paying, the active order can be the one that is being confirmed.
   const isBlocked = review.hasActiveOrder && !isPaying;
 
-  const paymentNote = isBlocked ? undefined : describePayment(paymentMethod, t);
+  const paymentNote = isBlocked || failure ? undefined : describePayment(paymentMethod, t);
 
   const footer = (
     <>
@@ -60,7 +60,7 @@ export function ReviewForm({ booking, review }: { booking: Booking; review: Revi
       <Card variant="list">
         <SwitchRow
           icon="keypad-outline"
-          title={t('review.deliveryCode')}
+          title={t('tracking.deliveryCode')}
           subtitle={t('review.deliveryCodeHint')}
           value={draft.deliveryCodeEnabled}
           disabled={isPaying}

@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, radii, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
 import type { Place } from '@/store/api/generated';
+
+const SINGLE_LINE_PROPS = { numberOfLines: 1, maxFontSizeMultiplier: COMPACT_FONT_SCALE };
 
 type Stop = Pick<Place, 'label' | 'note'>;
 
@@ -37,7 +39,7 @@ function StopRow(props: { kind: 'pickup' | 'dropoff'; stop: Stop; compact?: bool
         {kind === 'pickup' && <View style={styles.line} />}
       </View>
       <View style={[styles.text, kind === 'pickup' && styles.pickupText]}>
-        <Text variant="bodyStrong" numberOfLines={compact ? 1 : undefined}>
+        <Text variant="bodyStrong" {...(compact && SINGLE_LINE_PROPS)}>
           {stop.label}
         </Text>
         {!compact && stop.note ? (

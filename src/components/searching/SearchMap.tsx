@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton, PANEL_OVERLAP } from '@/components/ui';
 import { MARKER_IMAGES, MARKER_SIZE } from '@/constants/markers';
-import { colors, spacing } from '@/constants/theme';
+import { spacing, mapColors } from '@/constants/theme';
 import type { Coordinates } from '@/features/map/coordinates';
 import { useServices } from '@/services/context';
 
@@ -40,7 +40,7 @@ export function SearchMap({ pickup, isSearching }: SearchMapProps) {
 }
 
 const styles = StyleSheet.create({
-  map: { flex: 1, minHeight: 150, overflow: 'hidden', backgroundColor: colors.muted },
+  map: { flex: 1, minHeight: 150, overflow: 'hidden', backgroundColor: mapColors.land },
   overlay: {
     position: 'absolute',
     start: 0,

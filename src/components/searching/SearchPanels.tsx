@@ -1,11 +1,10 @@
+import { MoveSummary } from '@/components/route/MoveSummary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CancelOrderSheet } from '@/components/orders/CancelOrderSheet';
-import { RouteStops } from '@/components/route/RouteStops';
 import { Button, Card, IconTile, Notice, Skeleton, Text } from '@/components/ui';
-import { VehicleArtwork } from '@/components/vehicles/VehicleArtwork';
 import { sizes, spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';
 import type { OrderDetail } from '@/store/api/generated';
@@ -37,7 +36,9 @@ export function ActiveSearch(props: { order: OrderDetail; receivedAtMs: number }
         receivedAtMs={receivedAtMs}
       />
       {hasDriverWithdrawn && <Notice tone="warning" message={t('searching.driverWithdrew')} />}
-      <MoveCard order={order} />
+      <Card>
+        <MoveSummary move={order} />
+      </Card>
       <Button
         variant="secondary"
         label={t('searching.cancel')}
@@ -68,26 +69,19 @@ export function ExpiredSearch({ order, onRetry, onCancel }: ExpiredSearchProps) 
         <IconTile name="hourglass-outline" tone="warning" size={48} />
         <View style={styles.text}>
           <Text role="heading" variant="title">
-            {t('searching.expiredTitle')}
+            {t('history.status.expired')}
           </Text>
           <Text variant="caption" color="textSecondary">
             {t(isWallet ? 'searching.walletRefunded' : 'searching.holdReleased', { amount })}
           </Text>
         </View>
       </View>
-      <MoveCard order={order} />
+      <Card>
+        <MoveSummary move={order} />
+      </Card>
       <Button label={t('searching.retry')} onPress={onRetry} />
       <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />
     </>
-  );
-}
-
-function MoveCard({ order }: { order: OrderDetail }) {
-  return (
-    <Card style={styles.row}>
-      <RouteStops compact pickup={order.pickup} dropoff={order.dropoff} />
-      <VehicleArtwork code={order.vehicleCode} />
-    </Card>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Divider, ListRow, Notice, Sheet, type SheetProps } from '@/components/ui';
+import { Button, ListRow, Notice, Sheet, type SheetProps, RowGroup } from '@/components/ui';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useShareMove } from '@/hooks/tracking/useShareMove';
 
@@ -12,20 +12,20 @@ export function ShareSheet({ orderId, visible, onClose }: ShareSheetProps) {
   const share = useShareMove(orderId);
   return (
     <Sheet visible={visible} onClose={onClose} title={t('sharing.title')}>
-      <Card variant="list">
+      <RowGroup>
         <ListRow
           icon="eye-outline"
           tone="primary"
           title={t('sharing.shownTitle')}
           subtitle={t('sharing.shown')}
         />
-        <Divider />
+
         <ListRow
           icon="lock-closed-outline"
           title={t('sharing.hiddenTitle')}
           subtitle={t('sharing.hidden')}
         />
-      </Card>
+      </RowGroup>
       {share.isShared && <Notice tone="success" icon="link" message={t('sharing.active')} />}
       {!isOnline && <Notice tone="neutral" message={t('common.offlineReason')} />}
       {isOnline && share.errorMessage && <Notice message={share.errorMessage} />}

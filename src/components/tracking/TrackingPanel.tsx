@@ -22,7 +22,7 @@ export function TrackingPanel({ order, onChat, onCancel }: TrackingPanelProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const unreadCount = useUnreadCount(order?.id);
-  const chatLabel = t(unreadCount > 0 ? 'tracking.chatUnread' : 'tracking.chat', { unreadCount });
+  const chatLabel = t(unreadCount > 0 ? 'tracking.chatUnread' : 'chat.title', { unreadCount });
   return (
     <Panel style={[styles.panel, { paddingBottom: insets.bottom + spacing.md }]}>
       <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>

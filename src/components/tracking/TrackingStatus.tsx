@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { OrderProgress } from '@/components/orders/OrderProgress';
 import { Notice, Text } from '@/components/ui';
-import { colors, radii, spacing } from '@/constants/theme';
-import { convertToMinutes, formatDuration } from '@/features/format/travel';
+import { colors, radii, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
+import { convertToMinutes, formatArrival } from '@/features/format/travel';
 import { DELIVERY_STEPS } from '@/features/orders/status';
 import { useArrivalEstimate } from '@/hooks/tracking/useArrivalEstimate';
 import type { OrderDetail } from '@/store/api/generated';
@@ -47,21 +47,25 @@ function EstimateBadge({ order, isDelayed }: { order: OrderDetail; isDelayed: bo
   if (!estimate) return null;
 
   const count = convertToMinutes(estimate.durationSeconds);
-  const duration = formatDuration(estimate.durationSeconds, t);
+
   const color = isDelayed ? 'textSecondary' : 'onPrimary';
   return (
     <View
       accessible
       role="img"
-      aria-label={t(estimate.estimated ? 'tracking.arrivesAbout' : 'tracking.arrives', {
-        duration,
-      })}
+      aria-label={formatArrival(estimate, t)}
       style={[styles.badge, isDelayed && styles.delayedBadge]}
     >
-      <Text variant="title" color={color} centered maxFontSizeMultiplier={1.5} style={styles.count}>
+      <Text
+        variant="title"
+        color={color}
+        centered
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.count}
+      >
         {estimate.estimated ? `~${count}` : count}
       </Text>
-      <Text variant="caption" color={color} centered maxFontSizeMultiplier={1.5}>
+      <Text variant="caption" color={color} centered maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
         {t('tracking.minuteUnit', { count })}
       </Text>
     </View>

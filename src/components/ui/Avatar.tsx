@@ -16,10 +16,8 @@ interface AvatarProps {
 function getInitials(name: string): string {
   const letters = name.split(' ').map((word) => [...word.replace(/^Al-/i, '')][0]);
   // Two Arabic letters would join into a word.
-  return letters
-    .slice(0, detectDirection(name) === 'rtl' ? 1 : 2)
-    .join('')
-    .toUpperCase();
+  const hasFamilyInitial = letters.length > 1 && detectDirection(name) === 'ltr';
+  return [letters[0], hasFamilyInitial ? letters.at(-1) : ''].join('').toUpperCase();
 }
 
 /** The initials show until the photo loads, and stay if it does not. */

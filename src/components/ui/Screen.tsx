@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, spacing } from '@/constants/theme';
+import { colors, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
 
 import { Footer } from './Footer';
 import { Header } from './Header';
@@ -30,7 +30,12 @@ export function Screen(props: ScreenProps) {
     <View style={[styles.screen, { paddingTop: insets.top }]}>
       {variant === 'stack' && <Header title={title} action={headerAction} />}
       {variant === 'tab' && (
-        <Text role="heading" variant="headline" maxFontSizeMultiplier={1.4} style={styles.tabTitle}>
+        <Text
+          role="heading"
+          variant="headline"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          style={styles.tabTitle}
+        >
           {title}
         </Text>
       )}

@@ -59,6 +59,11 @@ export function TextField({
   const error = characterCount > maxLength ? t('common.tooLong', { maxLength }) : formError;
   const note = error ?? hint;
   useAnnouncement(error);
+  const counter = showCounter && (
+    <Text variant="caption" color="textSecondary" style={inputProps.multiline && styles.counter}>
+      {`${characterCount}/${maxLength}`}
+    </Text>
+  );
   return (
     <View style={styles.container}>
       {!hideLabel && <Text variant="label">{label}</Text>}
@@ -97,17 +102,10 @@ export function TextField({
             inputProps.onBlur?.(event);
           }}
         />
-        {showCounter && characterCount > 0 && (
-          <Text
-            variant="caption"
-            color="textSecondary"
-            style={inputProps.multiline && styles.counter}
-          >
-            {`${characterCount}/${maxLength}`}
-          </Text>
-        )}
+{!inputProps.multiline && characterCount > 0 && counter}
         {trailing}
       </View>
+      {inputProps.multiline && counter}
       {note && (
         <Text variant="caption" color={error ? 'error' : 'textSecondary'}>
           {note}
@@ -140,5 +138,5 @@ const styles = StyleSheet.create({
   },
   prominent: { fontFamily: typography.headline.fontFamily, fontSize: typography.headline.fontSize },
   multiline: { maxHeight: 160, paddingVertical: spacing.md, textAlignVertical: 'top' },
-  counter: { alignSelf: 'flex-end', paddingBottom: spacing.sm },
+  counter: { alignSelf: 'flex-end' },
 });

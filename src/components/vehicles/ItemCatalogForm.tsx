@@ -1,9 +1,6 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Chip, Counter, Divider, ListRow, Text } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { Counter, ListRow, RowGroup, Section, ChipGroup } from '@/components/ui';
 import type { CatalogHomeSize, ItemCatalog, ItemCode } from '@/store/api/generated';
 
 import { ItemIcon } from './ItemIcon';
@@ -23,47 +20,32 @@ export function ItemCatalogForm(props: ItemCatalogFormProps) {
   const { t } = useTranslation();
   return (
     <>
-      <Text role="heading" variant="subtitle">
-        {t('vehicles.guide.homeSizes')}
-      </Text>
-      <View role="radiogroup" style={styles.homeSizes}>
-        {catalog.homeSizes.map((size) => (
-          <Chip
-            key={size.code}
-            label={size.name}
-            selected={size === selectedHomeSize}
-            style={styles.homeSize}
-            onPress={() => onHomeSizeSelect(size)}
+      <Section title={t('vehicles.guide.homeSizes')}>
+        <ChipGroup
+          label={t('vehicles.guide.homeSizes')}
+          options={catalog.homeSizes}
+          selected={selectedHomeSize}
+          getLabel={(size) => size.name}
+          onSelect={onHomeSizeSelect}
+        />
+      </Section>
+      <RowGroup title={t('vehicles.guide.items')}>
+        {catalog.items.map(({ code, name }) => (
+          <ListRow
+            key={code}
+            title={name}
+            leading={<ItemIcon code={code} isCounted={code in itemCounts} />}
+            trailing={
+              <Counter
+                name={name}
+                value={itemCounts[code] ?? 0}
+                max={MAX_ITEM_COUNT}
+                onChange={(count) => onCountChange(code, count)}
+              />
+            }
           />
         ))}
-      </View>
-      <Text role="heading" variant="subtitle">
-        {t('vehicles.guide.items')}
-      </Text>
-      <View>
-        {catalog.items.map(({ code, name }, index) => (
-          <Fragment key={code}>
-            {index > 0 && <Divider />}
-            <ListRow
-              title={name}
-              leading={<ItemIcon code={code} isCounted={code in itemCounts} />}
-              trailing={
-                <Counter
-                  name={name}
-                  value={itemCounts[code] ?? 0}
-                  max={MAX_ITEM_COUNT}
-                  onChange={(count) => onCountChange(code, count)}
-                />
-              }
-            />
-          </Fragment>
-        ))}
-      </View>
+      </RowGroup>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  homeSizes: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  homeSize: { flexGrow: 1, minWidth: '45%' },
-});

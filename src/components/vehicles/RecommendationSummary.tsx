@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice, ProgressBar, Skeleton, Text } from '@/components/ui';
+import { Notice, ProgressBar, Skeleton, Text, ErrorNotice } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { getErrorMessage } from '@/features/errors/apiError';
 import { formatAmount } from '@/features/format/amount';
 import type { VehicleRecommendation } from '@/store/api/generated';
 
@@ -21,10 +20,7 @@ interface RecommendationSummaryProps {
 export function RecommendationSummary(props: RecommendationSummaryProps) {
   const { recommendation, totalHalalas, error, onRetry } = props;
   const { t } = useTranslation();
-  if (error) {
-    const action = { label: t('common.retry'), onPress: onRetry };
-    return <Notice message={getErrorMessage(error, t)} action={action} />;
-  }
+  if (error) return <ErrorNotice error={error} onRetry={onRetry} />;
   if (!recommendation) return <Skeleton height={SUMMARY_HEIGHT} />;
   const fit = recommendation.vehicles.find(({ code }) => code === recommendation.vehicleCode);
   if (!fit) return <Notice tone="warning" message={t('vehicles.guide.noneFits')} />;

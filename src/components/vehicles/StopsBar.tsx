@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StopMark } from '@/components/route/RouteStops';
 import { BackButton, IconButton, Pressable, Text } from '@/components/ui';
-import { colors, radii, shadows, spacing } from '@/constants/theme';
+import { colors, radii, shadows, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
 
 const BAR_HEIGHT = 48;
 /** How far the bar reaches below the top safe area. */
@@ -28,7 +28,12 @@ export function StopsBar({ labels, onEdit, onSwap }: StopsBarProps) {
       onPress={() => onEdit(stop)}
     >
       <StopMark kind={stop} />
-      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.label}>
+      <Text
+        variant="label"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={styles.label}
+      >
         {removeAreaNames(labels[stop])}
       </Text>
     </Pressable>
@@ -39,7 +44,7 @@ export function StopsBar({ labels, onEdit, onSwap }: StopsBarProps) {
       <BackButton floating />
       <View style={styles.stops}>
         {renderStop('pickup')}
-        <IconButton icon="swap-horizontal" label={t('vehicles.swapStops')} onPress={onSwap} />
+        <IconButton icon="swap-horizontal" label={t('places.picker.swap')} onPress={onSwap} />
         {renderStop('dropoff')}
       </View>
     </View>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { Button, Text } from '@/components/ui';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, radii, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';
 import type { WalletSummary } from '@/store/api/generated';
 
@@ -31,7 +31,13 @@ export function BalanceCard({ wallet, isOnline, onTopUp }: BalanceCardProps) {
       <View style={styles.content}>
         <View accessible>
           <Text color="onPrimary">{t('wallet.balance')}</Text>
-          <Text variant="display" color="onPrimary" numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            variant="display"
+            color="onPrimary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          >
             {formatAmount(wallet.balanceHalalas)}
           </Text>
           {wallet.pendingTopUpHalalas > 0 && (

@@ -14,3 +14,11 @@ export function formatDuration(seconds: number, t: TFunction): string {
   if (minutes < 60) return t('units.minutes', { count: minutes });
   return t('units.hoursAndMinutes', { hours: Math.floor(minutes / 60), minutes: minutes % 60 });
 }
+
+export function formatArrival(
+  estimate: { durationSeconds: number; estimated: boolean },
+  t: TFunction,
+): string {
+  const duration = formatDuration(estimate.durationSeconds, t);
+  return t(estimate.estimated ? 'tracking.arrivesAbout' : 'tracking.arrives', { duration });
+}

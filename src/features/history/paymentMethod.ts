@@ -5,8 +5,7 @@ import type { OrderDetail } from '@/store/api/generated';
 
 export function describePaymentMethod(order: OrderDetail, t: TFunction): string {
   const { paymentMethod, cardBrand, cardLast4 } = order;
-  if (paymentMethod === 'card' && cardBrand && cardLast4) {
-    return formatCardLabel(cardBrand, cardLast4);
-  }
-  return t(`history.receipt.methods.${paymentMethod}`);
+  if (paymentMethod === 'wallet') return t('payments.wallet');
+  if (paymentMethod === 'applepay') return t('payments.applePay');
+  return cardBrand && cardLast4 ? formatCardLabel(cardBrand, cardLast4) : t('history.receipt.card');
 }

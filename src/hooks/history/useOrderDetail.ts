@@ -21,7 +21,7 @@ export function useOrderDetail(orderId: string) {
     if (screenName !== 'OrderDetail') {
       return { label: t('history.follow'), onPress: () => openScreen(screenName) };
     }
-    if (isUnpaid) return { label: t('history.pay'), onPress: () => openScreen('PayOrder') };
+    if (isUnpaid) return { label: t('payOrder.title'), onPress: () => openScreen('PayOrder') };
     if (loadedOrder.status === 'delivered') return undefined;
     return { label: t('history.bookAgain'), onPress: () => bookAgain(loadedOrder) };
   }

@@ -8,7 +8,7 @@ export const auth = defineMessages(
     continueWithApple: 'Continue with Apple',
     continueWithGoogle: 'Continue with Google',
     agreement: 'By continuing, you accept our',
-    and: 'and',
+    and: '\u00a0and\u00a0',
     phone: {
       title: 'What is your number?',
       message: 'We will text you a code to sign in or create your account.',
@@ -39,20 +39,21 @@ export const auth = defineMessages(
     continueWithApple: 'المتابعة باستخدام Apple',
     continueWithGoogle: 'المتابعة باستخدام Google',
     agreement: 'بالمتابعة، أنت توافق على',
-    and: 'و',
+    // The conjunction attaches to the next word.
+    and: '\u00a0و',
     phone: {
       title: 'ما رقم جوالك؟',
       message: 'نرسل لك رمز تحقق للدخول أو لإنشاء حسابك.',
       label: 'رقم الجوال',
       invalid: 'أدخل رقم جوال سعودي من 9 أرقام يبدأ بـ 5.',
-      submit: 'أرسل الرمز',
+      submit: 'إرسال الرمز',
     },
     code: {
       title: 'أدخل رمز التحقق',
       message: 'أرسلنا رمزًا من 6 أرقام إلى {{phone}}',
       label: 'رمز التحقق',
       verifying: 'جارٍ التحقق من الرمز',
-      resend: 'أرسل رمزًا جديدًا',
+      resend: 'إرسال رمز جديد',
       resendIn_zero: 'يمكنك طلب رمز جديد الآن',
       resendIn_one: 'يمكنك طلب رمز جديد بعد ثانية',
       resendIn_two: 'يمكنك طلب رمز جديد بعد ثانيتين',
@@ -62,7 +63,7 @@ export const auth = defineMessages(
     },
     setup: {
       title: 'حيّاك في حمولة',
-      message: 'اكتب اسمك، وتصير جاهزًا للطلب.',
+      message: 'اكتب اسمك، وابدأ أول نقلة.',
       language: 'اللغة المفضلة',
       submit: 'ابدأ',
     },

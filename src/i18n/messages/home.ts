@@ -20,10 +20,8 @@ export const home = defineMessages(
     unpaid: {
       title: 'Your last move is unpaid',
       message: 'We could not collect {{amount}}. Pay it to book again.',
-      action: 'Pay another way',
     },
     lastMove: 'Last move · {{date}}',
-    bookAgain: 'Book again',
     welcome: {
       title: 'From one sofa to a whole home',
       message: 'See the full price before you confirm.',
@@ -36,23 +34,21 @@ export const home = defineMessages(
       evening: 'مساء الخير، {{name}}',
     },
     whereToPickUp: 'من أين نستلم؟',
-    recenter: 'اعرض موقعي',
+    recenter: 'عرض موقعي',
     statuses: {
-      searching: 'نبحث لك عن سائق',
+      searching: 'نبحث عن سائق',
       // The mark keeps the sentence right to left when the name is in Latin letters.
       assigned: '\u200f{{name}} في الطريق إليك',
       arrived_pickup: 'وصل {{name}}',
-      loading: 'جارٍ تحميل أغراضك',
+      loading: 'نحمّل أغراضك',
       in_transit: 'أغراضك في الطريق',
       delivered: 'وصلت أغراضك',
     },
     unpaid: {
       title: 'آخر نقلة لم تُدفع',
-      message: 'تعذّر خصم {{amount}}. ادفع المبلغ لتحجز من جديد.',
-      action: 'ادفع بطريقة أخرى',
+      message: 'تعذّر خصم {{amount}}. ادفع المبلغ لتطلب مرة أخرى.',
     },
     lastMove: 'آخر نقلة · {{date}}',
-    bookAgain: 'احجز مرة أخرى',
     welcome: {
       title: 'من كنبة واحدة إلى بيت كامل',
       message: 'اعرف السعر كاملًا قبل التأكيد.',

@@ -5,7 +5,7 @@ export const price = defineMessages(
     baseFare: '{{vehicle}} · base fare',
     distance: '{{distance}}, billed as {{billedKm}}',
     estimatedDistance: '{{distance}} (estimated), billed as {{billedKm}}',
-    minimumFare: 'Up to the minimum fare',
+    minimumFare: 'Minimum fare adjustment',
     loaders_one: '1 loader',
     loaders_other: '{{count}} loaders',
     vat: 'VAT 15%',

@@ -17,6 +17,12 @@ export const CUSTOMER_NAMES: Record<Language, string> = {
   en: 'Noura Al-Qahtani',
 };
 
+/** The van drivers of dev/stack/sample_drivers.py. */
+export const DRIVER_NAMES: Record<Language, string> = {
+  ar: 'خالد الحربي',
+  en: 'Khalid Al-Harbi',
+};
+
 /** The numbers of test/fake_payments/cards.py. */
 export const TEST_CARDS = {
   mada: '4464040000000007',
