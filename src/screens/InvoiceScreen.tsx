@@ -1,9 +1,10 @@
+import { InvoiceSkeleton } from '@/components/skeletons/InvoiceSkeleton';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
 import { InvoiceDocument } from '@/components/history/InvoiceDocument';
-import { Button, ErrorState, Screen, Skeleton } from '@/components/ui';
+import { Button, ErrorState, Screen } from '@/components/ui';
 import { useInvoice } from '@/hooks/history/useInvoice';
 import type { ScreenProps } from '@/navigation/types';
 
@@ -26,7 +27,7 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>) {
     <Screen title={t('invoice.title')} footer={invoice && shareButton}>
       {invoice && <InvoiceDocument ref={documentRef} invoice={invoice} />}
       {!invoice &&
-        (error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton height={520} />)}
+        (error ? <ErrorState error={error} onRetry={refetch} /> : <InvoiceSkeleton />)}
     </Screen>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Pressable, Text } from '@/components/ui';
-import { sizes, spacing } from '@/constants/theme';
+import { sizes, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
 
 interface LegalNoteProps {
   openTerms: () => void;
@@ -13,12 +13,12 @@ export function LegalNote({ openTerms, openPrivacy }: LegalNoteProps) {
   const { t } = useTranslation();
   return (
     <View>
-      <Text variant="caption" color="textSecondary" centered>
+      <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE} color="textSecondary" centered>
         {t('auth.agreement')}
       </Text>
       <View style={styles.links}>
         <LegalLink label={t('account.terms')} onPress={openTerms} />
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE} color="textSecondary">
           {t('auth.and')}
         </Text>
         <LegalLink label={t('account.privacy')} onPress={openPrivacy} />
@@ -30,7 +30,7 @@ export function LegalNote({ openTerms, openPrivacy }: LegalNoteProps) {
 function LegalLink({ label, onPress }: { label: string; onPress: () => void }) {
   return (
     <Pressable role="link" style={styles.link} onPress={onPress}>
-      <Text variant="captionStrong" color="primary">
+      <Text variant="captionStrong" maxFontSizeMultiplier={COMPACT_FONT_SCALE} color="primary">
         {label}
       </Text>
     </Pressable>
@@ -45,7 +45,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     alignItems: 'center',
 
-    marginTop: -spacing.md,
+    marginTop: -spacing.sm,
   },
   link: { minHeight: sizes.target, justifyContent: 'center' },
 });

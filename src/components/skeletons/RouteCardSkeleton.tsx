@@ -1,9 +1,9 @@
-import { SkeletonGroup, SkeletonBlock, Card, Divider } from '@/components/ui';
-import { StyleSheet, View } from 'react-native';
+import { SkeletonGroup, SkeletonBlock, Card } from '@/components/ui';
+import { StyleSheet } from 'react-native';
 
 import { radii, spacing } from '@/constants/theme';
 
-const PRICE_LABEL_WIDTHS = ['40%', '50%', '25%'] as const;
+import { SkeletonLines } from './SkeletonLines';
 
 /** The map, the stops and the price lines. */
 export function RouteCardSkeleton() {
@@ -13,13 +13,7 @@ export function RouteCardSkeleton() {
         <SkeletonBlock height={108} radius={radii.tile} />
         <SkeletonBlock height={14} width="65%" />
         <SkeletonBlock height={14} width="50%" />
-        <Divider />
-        {PRICE_LABEL_WIDTHS.map((width) => (
-          <View key={width} style={styles.line}>
-            <SkeletonBlock height={12} width={width} />
-            <SkeletonBlock height={12} width={72} />
-          </View>
-        ))}
+        <SkeletonLines />
       </Card>
     </SkeletonGroup>
   );
@@ -27,5 +21,5 @@ export function RouteCardSkeleton() {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  line: { flexDirection: 'row', justifyContent: 'space-between' },
+  
 });

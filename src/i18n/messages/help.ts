@@ -9,7 +9,7 @@ export const help = defineMessages(
     email: 'Email support',
     emailSubject: 'Order {{orderId}}',
     noApp: 'This phone has no app for that.',
-    problems: 'Something went wrong?',
+    problems: 'Had a problem?',
     reportHint: 'Damage, a missing item or an extra charge',
     chooseOrderHint: 'Open the order, then choose Get help',
     open: 'In review',
@@ -18,7 +18,7 @@ export const help = defineMessages(
       damage: 'Damage',
       missing_item: 'Missing item',
       not_delivered: 'Not delivered',
-      extra_charge: 'Asked to pay extra',
+      extra_charge: 'Extra charge',
       other: 'Something else',
     },
     report: {
@@ -49,7 +49,7 @@ export const help = defineMessages(
       damage: 'تلف',
       missing_item: 'غرض مفقود',
       not_delivered: 'لم تصل الأغراض',
-      extra_charge: 'مطالبة بمبلغ إضافي',
+      extra_charge: 'مبلغ إضافي',
       other: 'مشكلة أخرى',
     },
     report: {

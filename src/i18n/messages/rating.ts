@@ -43,7 +43,7 @@ export const rating = defineMessages(
     review: 'اكتب رأيك (اختياري)',
     chooseStars: 'اختر من نجمة إلى 5 نجوم',
     submit: 'إرسال التقييم',
-    skip: 'تخطّي',
+    skip: 'تخطي',
     thanks: 'شكرًا على تقييمك',
     notRated: 'بدون تقييم',
     invitation: 'قيّم هذه النقلة',
