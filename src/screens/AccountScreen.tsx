@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Preferences } from '@/components/account/Preferences';
 import { ProfileCard } from '@/components/account/ProfileCard';
 import { SignOutRow } from '@/components/account/SignOutRow';
-import { ListRow, Screen, RowGroup } from '@/components/ui';
+import { ListRow, RowGroup, Screen } from '@/components/ui';
 import { useLegalLinks } from '@/hooks/account/useLegalLinks';
 import { useGetProfileQuery } from '@/store/api/profileApi';
 

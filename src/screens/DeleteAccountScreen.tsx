@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { DeletionSteps } from '@/components/account/DeletionSteps';
-import { Button, Dialog, ListRow, Notice, Screen, Text, RowGroup } from '@/components/ui';
+import { Button, Dialog, ListRow, Notice, RowGroup, Screen, Text } from '@/components/ui';
 import { useAccountDeletion } from '@/hooks/account/useAccountDeletion';
 
 export function DeleteAccountScreen() {

@@ -1,8 +1,8 @@
-import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { useTranslation } from 'react-i18next';
 
 import { ReportCard } from '@/components/help/ReportCard';
-import { Card, ListRow, Screen, Section, RowGroup, ErrorNotice } from '@/components/ui';
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
+import { Card, ErrorNotice, ListRow, RowGroup, Screen, Section } from '@/components/ui';
 import { isolateLeftToRight } from '@/features/text/direction';
 import { useHelp } from '@/hooks/help/useHelp';
 import type { ScreenProps } from '@/navigation/types';

@@ -7,8 +7,9 @@ import { PickupButton } from '@/components/home/PickupButton';
 import { SavedPlaceChips } from '@/components/home/SavedPlaceChips';
 import { WelcomeCard } from '@/components/home/WelcomeCard';
 import { RecentPlaces } from '@/components/places/RecentPlaces';
-import { Panel, Skeleton, Text, ErrorNotice } from '@/components/ui';
-import { spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
+import { OrderCardSkeleton } from '@/components/skeletons/OrderCardSkeleton';
+import { ErrorNotice, Panel, Text } from '@/components/ui';
+import { COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import { useHome } from '@/hooks/home/useHome';
 
 export function HomeScreen() {
@@ -38,8 +39,8 @@ export function HomeScreen() {
             onShowAll={home.openSavedPlaces}
           />
           {error && <ErrorNotice error={error} onRetry={home.retry} />}
-          {!home.isLoaded && !error && <Skeleton height={104} />}
-          {home.isNewCustomer && <WelcomeCard />}
+          {!home.isLoaded && !error && <OrderCardSkeleton />}
+          {home.isLoaded && home.isNewCustomer && <WelcomeCard />}
           {repeatableOrder && <LastMoveCard order={repeatableOrder} />}
           <RecentPlaces places={home.recentPlaces} onSelect={home.startFrom} />
         </ScrollView>

@@ -1,9 +1,9 @@
-import { InvoiceSkeleton } from '@/components/skeletons/InvoiceSkeleton';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 
 import { InvoiceDocument } from '@/components/history/InvoiceDocument';
+import { InvoiceSkeleton } from '@/components/skeletons/InvoiceSkeleton';
 import { Button, ErrorState, Screen } from '@/components/ui';
 import { useInvoice } from '@/hooks/history/useInvoice';
 import type { ScreenProps } from '@/navigation/types';
@@ -26,8 +26,7 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>) {
   return (
     <Screen title={t('invoice.title')} footer={invoice && shareButton}>
       {invoice && <InvoiceDocument ref={documentRef} invoice={invoice} />}
-      {!invoice &&
-        (error ? <ErrorState error={error} onRetry={refetch} /> : <InvoiceSkeleton />)}
+      {!invoice && (error ? <ErrorState error={error} onRetry={refetch} /> : <InvoiceSkeleton />)}
     </Screen>
   );
 }

@@ -1,14 +1,14 @@
-import { RouteCardSkeleton } from '@/components/skeletons/RouteCardSkeleton';
-import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { useTranslation } from 'react-i18next';
 
+import { DriverCard } from '@/components/drivers/DriverCard';
 import { OrderItems } from '@/components/history/OrderItems';
 import { RatingCard } from '@/components/history/RatingCard';
 import { Receipt } from '@/components/history/Receipt';
 import { RouteSummary } from '@/components/history/RouteSummary';
 import { Timeline } from '@/components/history/Timeline';
-import { DriverCard } from '@/components/drivers/DriverCard';
-import { Button, ErrorState, ListRow, Notice, Screen, Section, RowGroup } from '@/components/ui';
+import { RouteCardSkeleton } from '@/components/skeletons/RouteCardSkeleton';
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
+import { Button, ErrorState, ListRow, Notice, RowGroup, Screen, Section } from '@/components/ui';
 import { useUnreadCount } from '@/hooks/chat/useUnreadCount';
 import { useOrderDetail } from '@/hooks/history/useOrderDetail';
 import type { ScreenProps } from '@/navigation/types';

@@ -1,10 +1,10 @@
-import { OrderCardSkeleton } from '@/components/skeletons/OrderCardSkeleton';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { OrderCard } from '@/components/history/OrderCard';
-import { EmptyState, ErrorState, Screen, Text, ErrorNotice } from '@/components/ui';
+import { OrderCardSkeleton } from '@/components/skeletons/OrderCardSkeleton';
+import { EmptyState, ErrorNotice, ErrorState, Screen, Text } from '@/components/ui';
 import { VehicleArtwork } from '@/components/vehicles/VehicleArtwork';
 import { colors, spacing } from '@/constants/theme';
 import { useOrders } from '@/hooks/history/useOrders';

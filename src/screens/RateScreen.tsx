@@ -4,7 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { DiscardDialog } from '@/components/app/DiscardDialog';
 import { DeliveredSummary } from '@/components/history/DeliveredSummary';
 import { StarPicker } from '@/components/history/Stars';
-import { Avatar, Button, Card, ErrorState, Screen, Skeleton, Text, TextField, ErrorNotice } from '@/components/ui';
+import {
+  Avatar,
+  Button,
+  Card,
+  ErrorNotice,
+  ErrorState,
+  Screen,
+  Skeleton,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { MAX_REVIEW_LENGTH } from '@/constants/textLimits';
 import { extractFirstName } from '@/features/text/names';
 import { useRate } from '@/hooks/history/useRate';

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DiscardDialog } from '@/components/app/DiscardDialog';
 import { PhotoPicker } from '@/components/photos/PhotoPicker';
-import { Button, Screen, TextField, ErrorNotice, ChipGroup, Text } from '@/components/ui';
+import { Button, ChipGroup, ErrorNotice, Screen, Text, TextField } from '@/components/ui';
 import { MAX_REPORT_LENGTH } from '@/constants/textLimits';
 import { useReportProblem } from '@/hooks/help/useReportProblem';
 import type { ScreenProps } from '@/navigation/types';

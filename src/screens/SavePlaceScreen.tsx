@@ -1,4 +1,3 @@
-import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useTranslation } from 'react-i18next';
 
 import { DiscardDialog } from '@/components/app/DiscardDialog';
@@ -6,6 +5,7 @@ import { PickerLayout } from '@/components/places/PickerLayout';
 import { PinSummary } from '@/components/places/PinSummary';
 import { Notice, TextField } from '@/components/ui';
 import { MAX_PLACE_NAME_LENGTH } from '@/constants/textLimits';
+import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useSavePlace } from '@/hooks/places/useSavePlace';
 import type { ScreenProps } from '@/navigation/types';
 

@@ -1,9 +1,9 @@
-import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
-import { DeleteButton } from '@/components/account/DeleteButton';
-import { DeleteDialog } from '@/components/account/DeleteDialog';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, ErrorState, ListRow, Screen, Text, RowGroup } from '@/components/ui';
+import { DeleteButton } from '@/components/account/DeleteButton';
+import { DeleteDialog } from '@/components/account/DeleteDialog';
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
+import { EmptyState, ErrorState, ListRow, RowGroup, Screen, Text } from '@/components/ui';
 import { formatCardLabel } from '@/features/payments/cardLabel';
 import { useSavedCards } from '@/hooks/payments/useSavedCards';
 import type { ScreenProps } from '@/navigation/types';

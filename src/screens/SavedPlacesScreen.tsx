@@ -1,10 +1,14 @@
-import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
-import { DeleteDialog } from '@/components/account/DeleteDialog';
 import { useTranslation } from 'react-i18next';
 
+import { DeleteDialog } from '@/components/account/DeleteDialog';
 import { SavedPlaceRow } from '@/components/places/SavedPlaceRow';
-import { Button, ErrorState, ListRow, Screen, Text, RowGroup } from '@/components/ui';
-import { FIXED_PLACE_KINDS, getSavedPlaceName, SAVED_PLACE_ICONS } from '@/features/places/savedPlaces';
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
+import { Button, ErrorState, ListRow, RowGroup, Screen, Text } from '@/components/ui';
+import {
+  FIXED_PLACE_KINDS,
+  getSavedPlaceName,
+  SAVED_PLACE_ICONS,
+} from '@/features/places/savedPlaces';
 import { useSavedPlaces } from '@/hooks/places/useSavedPlaces';
 import type { SavedPlaceEntry } from '@/store/api/generated';
 

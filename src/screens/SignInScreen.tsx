@@ -6,7 +6,7 @@ import { GoogleMark } from '@/components/auth/GoogleMark';
 import { LegalNote } from '@/components/auth/LegalNote';
 import { SignInHero } from '@/components/auth/SignInHero';
 import { Button, Notice, Text } from '@/components/ui';
-import { colors, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
+import { colors, COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import { useChangeLanguage } from '@/hooks/account/useChangeLanguage';
 import { useLegalLinks } from '@/hooks/account/useLegalLinks';
 import { useProviderSignIn } from '@/hooks/auth/useProviderSignIn';

@@ -1,7 +1,7 @@
-import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { useTranslation } from 'react-i18next';
 
 import { PaymentMethodList } from '@/components/payments/PaymentMethodList';
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { Button, ErrorState, Notice, Screen, Skeleton } from '@/components/ui';
 import { AmountPicker } from '@/components/wallet/AmountPicker';
 import { formatAmount } from '@/features/format/amount';

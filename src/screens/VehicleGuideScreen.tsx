@@ -1,6 +1,6 @@
-import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { useTranslation } from 'react-i18next';
 
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { Button, ErrorState, Screen, Skeleton } from '@/components/ui';
 import { ItemCatalogForm } from '@/components/vehicles/ItemCatalogForm';
 import { RecommendationSummary } from '@/components/vehicles/RecommendationSummary';

@@ -1,9 +1,9 @@
-import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { EmptyState, ErrorState, Notice, Screen, Skeleton, Text } from '@/components/ui';
 import { BalanceCard } from '@/components/wallet/BalanceCard';
 import { WalletEntryRow } from '@/components/wallet/WalletEntryRow';

@@ -61,6 +61,7 @@ describeInBothLanguages((language) => {
 
     await drivers.acceptOrder(order.id, LONGEST_DRIVER_NAME);
     await expect(page.getByText(t('chat.driverChanged'))).toBeVisible();
+    await expect(page.getByText(t('notifications.changes.assigned.title'))).toBeHidden();
     await capture('driver-changed');
   });
 

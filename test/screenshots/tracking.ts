@@ -3,6 +3,9 @@ import type { SharedLink } from '@/store/api/generated';
 import { DRIVER_NAMES } from '../e2e/support/sampleData';
 import { describeInBothLanguages, expect, test } from './support/scenario';
 
+// The shared page's Content Security Policy would refuse the large text's style element.
+test.use({ bypassCSP: true });
+
 describeInBothLanguages((language) => {
   const driverName = DRIVER_NAMES[language];
 

@@ -73,7 +73,7 @@ describeInBothLanguages((language) => {
 
     await retryButton.click();
     await expect(page.getByText(t('vehicles.estimatedNotice'))).toBeVisible();
-    await capture('choice-estimated-no-driver');
+    await capture('choice-estimated-no-driver', page.getByText(t('vehicles.estimatedNotice')));
 
     await app.goOffline();
     await expect(page.getByText(t('common.offlineBanner'))).toBeVisible();

@@ -1,7 +1,7 @@
-import { spacing } from '@/constants/theme';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 
 /** Ends a row, with its icon in line with the chevrons of other rows. */
 export function DeleteButton(props: { label: string; onPress: () => void }) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 
-import { ListRow, Notice, Sheet, SwitchRow, RowGroup } from '@/components/ui';
+import { ListRow, Notice, RowGroup, Sheet, SwitchRow } from '@/components/ui';
 import { useChangeLanguage } from '@/hooks/account/useChangeLanguage';
 import { useNotificationSetting } from '@/hooks/account/useNotificationSetting';
 import { useIsOnline } from '@/hooks/app/useIsOnline';

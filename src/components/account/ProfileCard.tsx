@@ -1,9 +1,9 @@
-import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Avatar, Button, Card, IconButton, Sheet, Text } from '@/components/ui';
+import { COMPACT_FONT_SCALE } from '@/constants/theme';
 import { formatPhoneNumber } from '@/features/auth/phoneNumber';
 import { useNameForm } from '@/hooks/account/useNameForm';
 import type { Profile } from '@/store/api/generated';

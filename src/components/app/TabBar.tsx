@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, Pressable, Text } from '@/components/ui';
-import { colors, sizes, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
+import { colors, COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 import type { TabParams } from '@/navigation/types';
 
 const TAB_ICONS = { Home: 'home', Orders: 'receipt', Wallet: 'wallet', Account: 'person' } as const;

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import OtpTextInput from 'react-native-otp-textinput';
 
-import { colors, fonts, radii, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
+import { colors, COMPACT_FONT_SCALE, fonts, radii, spacing } from '@/constants/theme';
 import { CODE_LENGTH } from '@/features/auth/code';
 import { useLanguage } from '@/i18n/useLanguage';
 

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Pressable, Text } from '@/components/ui';
-import { sizes, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, sizes, spacing } from '@/constants/theme';
 
 interface LegalNoteProps {
   openTerms: () => void;
@@ -13,7 +13,12 @@ export function LegalNote({ openTerms, openPrivacy }: LegalNoteProps) {
   const { t } = useTranslation();
   return (
     <View>
-      <Text variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE} color="textSecondary" centered>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        color="textSecondary"
+        centered
+      >
         {t('auth.agreement')}
       </Text>
       <View style={styles.links}>

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, Pressable, Text } from '@/components/ui';
-import { colors, radii, sizes, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
+import { colors, COMPACT_FONT_SCALE, radii, sizes, spacing } from '@/constants/theme';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { Language } from '@/store/api/generated';
 

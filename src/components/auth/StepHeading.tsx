@@ -1,7 +1,7 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { type IconName, IconTile, Text } from '@/components/ui';
-import { spacing, type Tone, COMPACT_FONT_SCALE } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, spacing, type Tone } from '@/constants/theme';
 
 /** Below this height the icon would push the field under the keyboard. */
 const MIN_HEIGHT_FOR_ICON = 700;

@@ -1,10 +1,10 @@
-import { formatArrival } from '@/features/format/travel';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Avatar, BackButton, Text } from '@/components/ui';
-import { colors, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
+import { colors, COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
+import { formatArrival } from '@/features/format/travel';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useArrivalEstimate } from '@/hooks/tracking/useArrivalEstimate';
 import type { OrderDetail } from '@/store/api/generated';

@@ -2,7 +2,7 @@ import { useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 
-import { Badge, Notice, SkeletonGroup, SkeletonBlock } from '@/components/ui';
+import { Badge, Notice, SkeletonBlock, SkeletonGroup } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import type { ChatRow, MessageRow } from '@/features/chat/rows';
 import { countDaysAgo, formatDate } from '@/features/format/dates';
@@ -71,11 +71,15 @@ export function MessageList(props: MessageListProps) {
 export function MessageListSkeleton() {
   return (
     <View style={styles.skeleton}>
-      <SkeletonGroup><View style={styles.content}>
-<SkeletonBlock height={58} width="56%" />
-<View style={styles.skeletonOwnRow}><SkeletonBlock height={58} width="40%" /></View>
-<SkeletonBlock height={82} width="68%" />
-</View></SkeletonGroup>
+      <SkeletonGroup>
+        <View style={styles.content}>
+          <SkeletonBlock height={58} width="56%" />
+          <View style={styles.skeletonOwnRow}>
+            <SkeletonBlock height={58} width="40%" />
+          </View>
+          <SkeletonBlock height={82} width="68%" />
+        </View>
+      </SkeletonGroup>
     </View>
   );
 }

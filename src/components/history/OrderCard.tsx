@@ -1,8 +1,8 @@
-import { MoveSummary } from '@/components/route/MoveSummary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { OrderProgress } from '@/components/orders/OrderProgress';
+import { MoveSummary } from '@/components/route/MoveSummary';
 import { Button, Card, Divider, Pressable, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { AmountRow, PriceBreakdown } from '@/components/orders/PriceBreakdown';
 import { Card, Divider, ListRow, Section } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { wasOrderStopped } from '@/features/orders/status';
 import { describePaymentMethod } from '@/features/history/paymentMethod';
+import { wasOrderStopped } from '@/features/orders/status';
 import type { OrderDetail } from '@/store/api/generated';
 
 const METHOD_ICONS = {

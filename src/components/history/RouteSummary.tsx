@@ -1,7 +1,7 @@
-import { RouteCard } from '@/components/route/RouteCard';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RouteCard } from '@/components/route/RouteCard';
 import { RouteStops } from '@/components/route/RouteStops';
 import { Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';

@@ -1,4 +1,3 @@
-import { formatArrival } from '@/features/format/travel';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +7,9 @@ import { Button, Card, Icon, Text } from '@/components/ui';
 import { VehicleArtwork } from '@/components/vehicles/VehicleArtwork';
 import { spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';
+import { formatArrival } from '@/features/format/travel';
 import { extractFirstName } from '@/features/text/names';
+import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useArrivalEstimate } from '@/hooks/tracking/useArrivalEstimate';
 import type { OrderDetail, OrderStatus, VehicleCode } from '@/store/api/generated';
 
@@ -28,7 +29,8 @@ interface ActiveOrderCardProps {
 
 export function ActiveOrderCard({ order, onOpen, onPay }: ActiveOrderCardProps) {
   const { t } = useTranslation();
-  const estimate = useArrivalEstimate(order);
+  // Offline, the estimate would stand still.
+  const estimate = useArrivalEstimate(useIsOnline() ? order : null);
 
   if (order.paymentStatus === 'failed') {
     return (

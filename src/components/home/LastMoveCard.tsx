@@ -1,7 +1,7 @@
-import { MoveSummary } from '@/components/route/MoveSummary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { MoveSummary } from '@/components/route/MoveSummary';
 import { Button, Card, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { formatDate } from '@/features/format/dates';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, Divider, Notice, Text, TextField, ChipGroup } from '@/components/ui';
+import { Button, Card, ChipGroup, Divider, Notice, Text, TextField } from '@/components/ui';
 import { MAX_REASON_LENGTH } from '@/constants/textLimits';
 import { formatAmount } from '@/features/format/amount';
 import { formatCountdown } from '@/features/orders/deadlines';

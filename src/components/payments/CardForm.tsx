@@ -2,8 +2,8 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type TextInput, View } from 'react-native';
 
-import { Badge, Icon, SwitchRow, Text, TextField } from '@/components/ui';
-import { spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
+import { Icon, SwitchRow, Text, TextField } from '@/components/ui';
+import { COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import type { CardField } from '@/features/payments/cardInput';
 import type { CardFormState } from '@/hooks/payments/useCardForm';
 
@@ -38,7 +38,13 @@ export function CardForm({ form, disabled }: { form: CardFormState; disabled?: b
         autoComplete="cc-number"
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         placeholder="0000 0000 0000 0000"
-        trailing={form.brand && <Badge label={form.brand} tone="info" />}
+        trailing={
+          form.brand && (
+            <Text variant="label" color="info" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+              {form.brand}
+            </Text>
+          )
+        }
       />
       <View style={styles.row}>
         <View style={styles.column}>

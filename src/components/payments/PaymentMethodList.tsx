@@ -1,8 +1,8 @@
-import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { Button, Card, Divider, ListRow, Notice, RadioMark, Section } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, type ButtonProps, Header, Panel, TextField } from '@/components/ui';
 import { MAX_NOTE_LENGTH } from '@/constants/textLimits';
-import { colors, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
+import { colors, COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import type { Pin } from '@/features/places/stops';
 import type { PlaceSearch } from '@/hooks/places/usePlaceSearch';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { IconTile, Text } from '@/components/ui';
-import { spacing, type Tone, COMPACT_FONT_SCALE } from '@/constants/theme';
+import { COMPACT_FONT_SCALE, spacing, type Tone } from '@/constants/theme';
 
 interface PinSummaryProps {
   title: string;
@@ -23,7 +23,7 @@ export function PinSummary({ title, caption, tone }: PinSummaryProps) {
         >
           {title}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
           {caption}
         </Text>
       </View>

@@ -1,7 +1,7 @@
-import { DeleteButton } from '@/components/account/DeleteButton';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { DeleteButton } from '@/components/account/DeleteButton';
 import { ListRow } from '@/components/ui';
 import { formatAddress, getSavedPlaceName, SAVED_PLACE_ICONS } from '@/features/places/savedPlaces';
 import type { SavedPlaceEntry } from '@/store/api/generated';

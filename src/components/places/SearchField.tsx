@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { IconButton, TextField } from '@/components/ui';
 import { MAX_QUERY_LENGTH } from '@/constants/textLimits';
-import { colors, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
+import { colors, COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import type { PlaceSearch } from '@/hooks/places/usePlaceSearch';
 
 /** Long enough for a pasted message with a link. */

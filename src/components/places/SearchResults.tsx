@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { type IconName, ListRow, Notice, Skeleton, Text, ErrorNotice } from '@/components/ui';
+import { ErrorNotice, type IconName, ListRow, Notice, Skeleton, Text } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import type { Pin } from '@/features/places/stops';
 import type { PlaceSearch } from '@/hooks/places/usePlaceSearch';

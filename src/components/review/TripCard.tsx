@@ -1,7 +1,7 @@
-import { RouteCard } from '@/components/route/RouteCard';
 import { useTranslation } from 'react-i18next';
 
 import { PriceBreakdown } from '@/components/orders/PriceBreakdown';
+import { RouteCard } from '@/components/route/RouteCard';
 import { RouteStops } from '@/components/route/RouteStops';
 import { Divider, Notice } from '@/components/ui';
 import type { PricedMove } from '@/features/orders/priceLines';

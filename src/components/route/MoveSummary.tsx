@@ -1,7 +1,7 @@
-import { spacing } from '@/constants/theme';
 import { StyleSheet, View } from 'react-native';
 
 import { VehicleArtwork } from '@/components/vehicles/VehicleArtwork';
+import { spacing } from '@/constants/theme';
 import type { OrderSummary } from '@/store/api/generated';
 
 import { RouteStops } from './RouteStops';

@@ -1,7 +1,7 @@
-import { Card } from '@/components/ui';
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { Card } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { OrderDetail } from '@/store/api/generated';
 

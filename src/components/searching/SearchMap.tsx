@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackButton, PANEL_OVERLAP } from '@/components/ui';
 import { MARKER_IMAGES, MARKER_SIZE } from '@/constants/markers';
-import { spacing, mapColors } from '@/constants/theme';
+import { mapColors, spacing } from '@/constants/theme';
 import type { Coordinates } from '@/features/map/coordinates';
 import { useServices } from '@/services/context';
 

@@ -1,9 +1,9 @@
-import { MoveSummary } from '@/components/route/MoveSummary';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { CancelOrderSheet } from '@/components/orders/CancelOrderSheet';
+import { MoveSummary } from '@/components/route/MoveSummary';
 import { Button, Card, IconTile, Notice, Skeleton, Text } from '@/components/ui';
 import { sizes, spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';

@@ -1,6 +1,6 @@
-import { SkeletonGroup, SkeletonBlock, Card } from '@/components/ui';
 import { StyleSheet, View } from 'react-native';
 
+import { Card, SkeletonBlock, SkeletonGroup } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
 
 export function OrderCardSkeleton() {

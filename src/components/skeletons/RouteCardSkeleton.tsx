@@ -1,6 +1,6 @@
-import { SkeletonGroup, SkeletonBlock, Card } from '@/components/ui';
 import { StyleSheet } from 'react-native';
 
+import { Card, SkeletonBlock, SkeletonGroup } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
 
 import { SkeletonLines } from './SkeletonLines';
@@ -21,5 +21,4 @@ export function RouteCardSkeleton() {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg },
-  
 });

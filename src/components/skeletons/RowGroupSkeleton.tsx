@@ -1,6 +1,6 @@
-import { RowGroup, SkeletonGroup, SkeletonBlock } from '@/components/ui';
 import { StyleSheet, View } from 'react-native';
 
+import { RowGroup, SkeletonBlock, SkeletonGroup } from '@/components/ui';
 import { radii, spacing } from '@/constants/theme';
 
 export function RowGroupSkeleton({ rowCount }: { rowCount: number }) {

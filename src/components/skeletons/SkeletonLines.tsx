@@ -1,5 +1,6 @@
-import { SkeletonBlock, Divider } from '@/components/ui';
 import { StyleSheet, View } from 'react-native';
+
+import { Divider, SkeletonBlock } from '@/components/ui';
 
 const LABEL_WIDTHS = ['40%', '50%', '25%'] as const;
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, Notice, Sheet, type SheetProps, RowGroup } from '@/components/ui';
+import { Button, ListRow, Notice, RowGroup, Sheet, type SheetProps } from '@/components/ui';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useShareMove } from '@/hooks/tracking/useShareMove';
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { OrderProgress } from '@/components/orders/OrderProgress';
 import { Notice, Text } from '@/components/ui';
-import { colors, radii, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
+import { colors, COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { convertToMinutes, formatArrival } from '@/features/format/travel';
 import { DELIVERY_STEPS } from '@/features/orders/status';
 import { useArrivalEstimate } from '@/hooks/tracking/useArrivalEstimate';

@@ -102,7 +102,7 @@ export function TextField({
             inputProps.onBlur?.(event);
           }}
         />
-{!inputProps.multiline && characterCount > 0 && counter}
+        {!inputProps.multiline && characterCount > 0 && counter}
         {trailing}
       </View>
       {inputProps.multiline && counter}

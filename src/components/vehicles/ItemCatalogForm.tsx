@@ -1,6 +1,8 @@
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import { Counter, ListRow, RowGroup, Section, ChipGroup } from '@/components/ui';
+import { ChipGroup, Counter, Divider, ListRow, Section } from '@/components/ui';
 import type { CatalogHomeSize, ItemCatalog, ItemCode } from '@/store/api/generated';
 
 import { ItemIcon } from './ItemIcon';
@@ -29,23 +31,28 @@ export function ItemCatalogForm(props: ItemCatalogFormProps) {
           onSelect={onHomeSizeSelect}
         />
       </Section>
-      <RowGroup title={t('vehicles.guide.items')}>
-        {catalog.items.map(({ code, name }) => (
-          <ListRow
-            key={code}
-            title={name}
-            leading={<ItemIcon code={code} isCounted={code in itemCounts} />}
-            trailing={
-              <Counter
-                name={name}
-                value={itemCounts[code] ?? 0}
-                max={MAX_ITEM_COUNT}
-                onChange={(count) => onCountChange(code, count)}
+      {/* A card would leave a long name too little width beside its counter. */}
+      <Section title={t('vehicles.guide.items')}>
+        <View>
+          {catalog.items.map(({ code, name }, index) => (
+            <Fragment key={code}>
+              {index > 0 && <Divider />}
+              <ListRow
+                title={name}
+                leading={<ItemIcon code={code} isCounted={code in itemCounts} />}
+                trailing={
+                  <Counter
+                    name={name}
+                    value={itemCounts[code] ?? 0}
+                    max={MAX_ITEM_COUNT}
+                    onChange={(count) => onCountChange(code, count)}
+                  />
+                }
               />
-            }
-          />
-        ))}
-      </RowGroup>
+            </Fragment>
+          ))}
+        </View>
+      </Section>
     </>
   );
 }

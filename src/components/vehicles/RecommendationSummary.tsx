@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Notice, ProgressBar, Skeleton, Text, ErrorNotice } from '@/components/ui';
+import { ErrorNotice, Notice, ProgressBar, Skeleton, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';
 import type { VehicleRecommendation } from '@/store/api/generated';

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { StopMark } from '@/components/route/RouteStops';
 import { BackButton, IconButton, Pressable, Text } from '@/components/ui';
-import { colors, radii, shadows, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
+import { colors, COMPACT_FONT_SCALE, radii, shadows, spacing } from '@/constants/theme';
 
 const BAR_HEIGHT = 48;
 /** How far the bar reaches below the top safe area. */

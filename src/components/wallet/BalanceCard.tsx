@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 
 import { Button, Text } from '@/components/ui';
-import { colors, radii, spacing, COMPACT_FONT_SCALE } from '@/constants/theme';
+import { colors, COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';
 import type { WalletSummary } from '@/store/api/generated';
 

@@ -15,5 +15,5 @@ export function formatCardBrand(brand: string): string {
 
 /** Formats as `mada •••• 1010`. */
 export function formatCardLabel(brand: string, last4: string): string {
-  return isolateLeftToRight(`${formatCardBrand(brand)}\u00a0••••\u00a0${last4}`);
+  return isolateLeftToRight(`${formatCardBrand(brand)} ••••\u00a0${last4}`);
 }

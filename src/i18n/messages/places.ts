@@ -36,7 +36,7 @@ export const places = defineMessages(
       note: 'Building, floor (optional)',
       swap: 'Swap pickup and drop-off',
       outside: 'We only move inside Saudi Arabia',
-      tooClose: 'Pickup and drop-off must be at least {{meters}} m apart',
+      tooClose: 'Stops must be at least {{meters}} m apart',
     },
     saved: {
       title: 'Saved places',

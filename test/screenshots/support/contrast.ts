@@ -37,7 +37,7 @@ export function auditContrast(): string[] {
     const pseudoElement = element.matches(':placeholder-shown') ? '::placeholder' : null;
     const { color, fontSize, opacity } = getComputedStyle(element, pseudoElement);
     // The code field is an almost transparent input over the digit boxes.
-if (Number(opacity) < 0.1) return [];
+    if (Number(opacity) < 0.1) return [];
     const luminances = [color, background].map(calculateLuminance);
     const ratio = (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
     const minimumRatio = parseFloat(fontSize) >= 24 ? 3 : 4.5;
@@ -45,9 +45,10 @@ if (Number(opacity) < 0.1) return [];
     return [`${JSON.stringify(text)}: contrast of ${ratio.toFixed(2)}, ${color} on ${background}`];
   };
 
-  // elementsFromPoint skips the elements that ignore the pointer.
+  // elementsFromPoint skips the elements that ignore the pointer. An important rule in a layer
+  // overrides the important rules of react-native-web.
   const style = document.createElement('style');
-  style.textContent = '* { pointer-events: auto !important }';
+  style.textContent = '@layer audit { * { pointer-events: auto !important } }';
   document.head.append(style);
   const problems = [...document.body.querySelectorAll('*')].flatMap(describeProblem);
   style.remove();

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import type { Locator, Page, Request } from '@playwright/test';
 
-import { test as baseTest, expect } from '../../e2e/support/fixtures';
+import { expect, test as baseTest } from '../../e2e/support/fixtures';
 import { auditControls } from './audit';
 import { auditContrast } from './contrast';
 import { scaleText } from './textScale';

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { toast } from 'sonner-native';
 
+import { Button } from '@/components/ui';
 import type { Coordinates } from '@/features/map/coordinates';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { locateDevice } from '@/store/places';
@@ -16,7 +17,14 @@ export function useDeviceLocation() {
   async function requestPosition(): Promise<Coordinates | null> {
     const result = await dispatch(locateDevice({ canAskAgain: true }));
     if (typeof result !== 'string') return result;
-    const action = { label: t('common.openSettings'), onClick: () => Linking.openSettings() };
+    // The library's own button has no role, and a target under 44 pt.
+    const action = (
+      <Button
+        variant="link"
+        label={t('common.openSettings')}
+        onPress={() => Linking.openSettings()}
+      />
+    );
     toast(t(`places.location.${result}`), { action: result === 'denied' ? action : undefined });
     return null;
   }
