@@ -46,9 +46,10 @@ export function ActiveOrderCard({ order, onOpen, onPay }: ActiveOrderCardProps) 
   }
 
   const name = extractFirstName(order.driver?.fullName ?? '');
+  const destination = order.status === 'assigned' ? order.pickup : order.dropoff;
   const caption = estimate
     ? formatArrival(estimate, t)
-    : t('places.picker.otherStop.dropoff', { label: order.dropoff.label });
+    : t('places.picker.otherStop.dropoff', { label: destination.label });
   return (
     <Card variant="tinted" onPress={onOpen}>
       <View style={styles.row}>

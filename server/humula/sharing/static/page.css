@@ -146,6 +146,7 @@ h2 {
 }
 .driver {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   gap: 0.75rem;
