@@ -31,7 +31,7 @@ export function RootNavigator() {
   if (stage.name === 'failed') {
     return (
       <Screen variant="bare">
-        <ErrorState error={stage.error} onRetry={stage.retry} />
+        <ErrorState error={stage.error} onRetry={stage.retryLaunch} />
       </Screen>
     );
   }

@@ -41,7 +41,7 @@ function Messages({ chat }: ChatProps) {
         <View style={styles.notice}>
           <Notice
             message={t('chat.loadFailed')}
-            action={{ label: t('common.retry'), onPress: chat.retry }}
+            action={{ label: t('common.retry'), onPress: chat.reloadMessages }}
           />
         </View>
       )}
@@ -67,7 +67,7 @@ function Placeholder({ chat }: ChatProps) {
       {chat.isLoaded ? (
         <EmptyState icon="chatbubbles-outline" {...text} />
       ) : (
-        <ErrorState error={chat.error} onRetry={chat.retry} />
+        <ErrorState error={chat.error} onRetry={chat.reloadMessages} />
       )}
     </ScrollView>
   );

@@ -49,7 +49,7 @@ export function DeleteAccountScreen() {
           variant: 'destructive',
           label: t('account.deletion.confirm'),
           busy: deletion.isDeleting,
-          onPress: deletion.confirm,
+          onPress: deletion.confirmDeletion,
         }}
       />
     </Screen>

@@ -7,14 +7,17 @@ import { isolateLeftToRight } from '@/features/text/direction';
 import { useHelp } from '@/hooks/help/useHelp';
 import type { ScreenProps } from '@/navigation/types';
 
+/** Lets a long email address wrap before its @, not inside a word. */
+const ZERO_WIDTH_SPACE = '\u200B';
+
 export function HelpScreen({ route }: ScreenProps<'Help'>) {
   const { t } = useTranslation();
   const orderId = route.params?.orderId;
-  const { contact, reports, error, retry, callSupport, emailSupport, reportProblem } =
+  const { contact, reports, error, reloadHelp, callSupport, emailSupport, reportProblem } =
     useHelp(orderId);
   return (
     <Screen title={t('help.title')}>
-      {error && <ErrorNotice error={error} onRetry={retry} />}
+      {error && <ErrorNotice error={error} onRetry={reloadHelp} />}
       {!contact && !error && <RowGroupSkeleton rowCount={2} />}
       {contact && (
         <RowGroup title={t('help.contact')}>
@@ -30,7 +33,7 @@ export function HelpScreen({ route }: ScreenProps<'Help'>) {
             icon="mail-outline"
             tone="info"
             title={t('help.email')}
-            subtitle={contact.email}
+            subtitle={contact.email.replace('@', `${ZERO_WIDTH_SPACE}@`)}
             onPress={() => emailSupport(contact.email)}
           />
         </RowGroup>

@@ -38,7 +38,7 @@ export function HomeScreen() {
             onAdd={home.addPlace}
             onShowAll={home.openSavedPlaces}
           />
-          {error && <ErrorNotice error={error} onRetry={home.retry} />}
+          {error && <ErrorNotice error={error} onRetry={home.reloadHome} />}
           {!home.isLoaded && !error && <OrderCardSkeleton />}
           {home.isLoaded && home.isNewCustomer && <WelcomeCard />}
           {repeatableOrder && <LastMoveCard order={repeatableOrder} />}

@@ -11,7 +11,7 @@ import type { ScreenProps } from '@/navigation/types';
 export function InvoiceScreen({ route }: ScreenProps<'Invoice'>) {
   const { t } = useTranslation();
   const documentRef = useRef<View>(null);
-  const { invoice, error, refetch, isSharing, shareInvoice } = useInvoice(
+  const { invoice, error, reloadInvoice, isSharing, shareInvoice } = useInvoice(
     route.params.orderId,
     documentRef,
   );
@@ -26,7 +26,8 @@ export function InvoiceScreen({ route }: ScreenProps<'Invoice'>) {
   return (
     <Screen title={t('invoice.title')} footer={invoice && shareButton}>
       {invoice && <InvoiceDocument ref={documentRef} invoice={invoice} />}
-      {!invoice && (error ? <ErrorState error={error} onRetry={refetch} /> : <InvoiceSkeleton />)}
+      {!invoice &&
+        (error ? <ErrorState error={error} onRetry={reloadInvoice} /> : <InvoiceSkeleton />)}
     </Screen>
   );
 }

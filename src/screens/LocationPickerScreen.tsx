@@ -52,7 +52,7 @@ export function LocationPickerScreen(props: ScreenProps<'LocationPicker'>) {
         action={{
           label: t('common.continue'),
           disabled: !picker.canConfirm,
-          onPress: picker.confirm,
+          onPress: picker.confirmStop,
         }}
       >
         <PinSummary

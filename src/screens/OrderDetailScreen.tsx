@@ -15,7 +15,7 @@ import type { ScreenProps } from '@/navigation/types';
 
 export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
   const { t } = useTranslation();
-  const { order, error, refetch, openScreen, mainAction, isUnpaid } = useOrderDetail(
+  const { order, error, reloadOrder, openScreen, mainAction, isUnpaid } = useOrderDetail(
     route.params.orderId,
   );
   const unreadCount = useUnreadCount(order?.driver ? order.id : undefined);
@@ -24,7 +24,7 @@ export function OrderDetailScreen({ route }: ScreenProps<'OrderDetail'>) {
     return (
       <Screen title={t('history.detailTitle')}>
         {error ? (
-          <ErrorState error={error} onRetry={refetch} />
+          <ErrorState error={error} onRetry={reloadOrder} />
         ) : (
           <>
             <RouteCardSkeleton />

@@ -7,19 +7,19 @@ import { RouteStops } from '@/components/route/RouteStops';
 import { Button, Card, Divider, ErrorState, Notice, Screen } from '@/components/ui';
 import { formatAmount } from '@/features/format/amount';
 import { formatCardLabel } from '@/features/payments/cardLabel';
-import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { useDisabledReason } from '@/hooks/app/useDisabledReason';
 import { usePayOrder } from '@/hooks/orders/usePayOrder';
 import type { ScreenProps } from '@/navigation/types';
 
 export function PayOrderScreen(props: ScreenProps<'PayOrder'>) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const { order, error, refetch, paymentMethod, isBusy, failureMessage, payOrder } =
+  const disabledReason = useDisabledReason();
+  const { order, error, reloadOrder, paymentMethod, isBusy, failureMessage, payOrder } =
     usePayOrder(props);
   if (!order) {
     return (
       <Screen title={t('payOrder.title')}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <CheckoutSkeleton />}
+        {error ? <ErrorState error={error} onRetry={reloadOrder} /> : <CheckoutSkeleton />}
       </Screen>
     );
   }
@@ -30,18 +30,14 @@ export function PayOrderScreen(props: ScreenProps<'PayOrder'>) {
       {failureMessage && <Notice message={failureMessage} />}
       <Button
         label={t('payments.payAmount', { amount: formatAmount(order.totalHalalas) })}
-        disabled={!isOnline || !paymentMethod.selection}
+        disabled={disabledReason !== undefined || !paymentMethod.selection}
         busy={isBusy}
         onPress={payOrder}
       />
     </>
   );
   return (
-    <Screen
-      title={t('payOrder.title')}
-      footer={footer}
-      footerNote={isOnline ? undefined : t('common.offlineReason')}
-    >
+    <Screen title={t('payOrder.title')} footer={footer} footerNote={disabledReason}>
       {order.paymentStatus === 'failed' && cardBrand && cardLast4 && (
         <Notice
           tone="warning"

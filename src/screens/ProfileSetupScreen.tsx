@@ -18,7 +18,9 @@ export function ProfileSetupScreen() {
   return (
     <Screen
       variant="bare"
-      footer={<Button label={t('auth.setup.submit')} busy={form.isSaving} onPress={form.submit} />}
+      footer={
+        <Button label={t('auth.setup.submit')} busy={form.isSaving} onPress={form.submitName} />
+      }
     >
       <Button variant="link" label={t('account.signOut')} onPress={signOut} style={styles.exit} />
       <StepHeading icon="person" title={t('auth.setup.title')} message={t('auth.setup.message')} />

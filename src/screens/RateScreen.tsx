@@ -43,9 +43,9 @@ export function RateScreen({ route }: ScreenProps<'Rate'>) {
         variant="link"
         label={order?.rating ? t('common.close') : t('rating.skip')}
         style={styles.skip}
-        onPress={form.close}
+        onPress={form.skipRating}
       />
-      {!order && loadError && <ErrorState error={loadError} onRetry={form.refetch} />}
+      {!order && loadError && <ErrorState error={loadError} onRetry={form.reloadOrder} />}
       {!order &&
         !loadError &&
         [180, 320].map((height) => <Skeleton key={height} height={height} />)}

@@ -3,20 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { CheckoutSkeleton } from '@/components/review/CheckoutSkeleton';
 import { ReviewForm } from '@/components/review/ReviewForm';
 import { Button, EmptyState, ErrorState, Screen } from '@/components/ui';
-import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { useDisabledReason } from '@/hooks/app/useDisabledReason';
 import { type ReviewState, useReview } from '@/hooks/orders/useReview';
 import type { ScreenProps } from '@/navigation/types';
 
 export function ReviewScreen(props: ScreenProps<'Review'>) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const disabledReason = useDisabledReason();
   const review = useReview(props);
   if (review.booking) return <ReviewForm booking={review.booking} review={review} />;
   return (
     <Screen
       title={t('review.title')}
-      footer={<Button disabled label={t('review.confirmUnpriced')} onPress={review.refetch} />}
-      footerNote={isOnline ? undefined : t('common.offlineReason')}
+      footer={<Button disabled label={t('review.confirmUnpriced')} onPress={review.reloadQuote} />}
+      footerNote={disabledReason}
     >
       <MissingBooking review={review} />
     </Screen>
@@ -43,6 +43,6 @@ function MissingBooking({ review }: { review: ReviewState }) {
       />
     );
   }
-  if (review.error) return <ErrorState error={review.error} onRetry={review.refetch} />;
+  if (review.error) return <ErrorState error={review.error} onRetry={review.reloadQuote} />;
   return <CheckoutSkeleton />;
 }

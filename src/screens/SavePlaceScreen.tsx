@@ -13,7 +13,7 @@ export function SavePlaceScreen({ route }: ScreenProps<'SavePlace'>) {
   const { kind } = route.params;
   const { t } = useTranslation();
   const form = useSavePlace(route.params);
-  const { pin, problem, isOnline } = form;
+  const { pin, problem, disabledReason } = form;
   const hint = t(problem ? 'places.picker.moveToContinue' : 'places.picker.adjust');
 
   return (
@@ -27,16 +27,20 @@ export function SavePlaceScreen({ route }: ScreenProps<'SavePlace'>) {
         action={{
           label: t('places.saved.save'),
           // A saved place keeps its label, so it waits for the address.
-          disabled: !isOnline || problem !== undefined || pin.isAddressLoading || pin.isNoteTooLong,
+          disabled:
+            disabledReason !== undefined ||
+            problem !== undefined ||
+            pin.isAddressLoading ||
+            pin.isNoteTooLong,
           busy: form.isSaving,
-          onPress: form.save,
+          onPress: form.submitPlace,
         }}
       >
         {form.saveError && <Notice message={form.saveError} />}
         <PinSummary
           tone={problem ? 'error' : 'primary'}
           title={pin.title}
-          caption={isOnline ? hint : t('common.offlineReason')}
+          caption={disabledReason ?? hint}
         />
         {kind === 'other' && (
           <TextField

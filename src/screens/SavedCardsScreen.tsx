@@ -16,7 +16,7 @@ export function SavedCardsScreen({ navigation }: ScreenProps<'SavedCards'>) {
     <Screen title={t('payments.savedCards.title')}>
       {!cards &&
         (error ? (
-          <ErrorState error={error} onRetry={savedCards.refetch} />
+          <ErrorState error={error} onRetry={savedCards.reloadCards} />
         ) : (
           <RowGroupSkeleton rowCount={2} />
         ))}

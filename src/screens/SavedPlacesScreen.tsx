@@ -22,7 +22,7 @@ export function SavedPlacesScreen() {
     return (
       <Screen title={title}>
         {error ? (
-          <ErrorState error={error} onRetry={screen.retry} />
+          <ErrorState error={error} onRetry={screen.reloadPlaces} />
         ) : (
           <RowGroupSkeleton rowCount={2} />
         )}

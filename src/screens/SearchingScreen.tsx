@@ -9,12 +9,12 @@ import { useSearching } from '@/hooks/orders/useSearching';
 import type { ScreenProps } from '@/navigation/types';
 
 export function SearchingScreen(props: ScreenProps<'Searching'>) {
-  const { order, receivedAtMs, error, refetch, retrySearch, returnHome } = useSearching(props);
+  const { order, receivedAtMs, error, reloadOrder, retrySearch, returnHome } = useSearching(props);
   const { bottom } = useSafeAreaInsets();
   if (error) {
     return (
       <Screen>
-        <ErrorState error={error} onRetry={refetch} />
+        <ErrorState error={error} onRetry={reloadOrder} />
       </Screen>
     );
   }

@@ -5,21 +5,21 @@ import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
 import { Button, ErrorState, Notice, Screen, Skeleton } from '@/components/ui';
 import { AmountPicker } from '@/components/wallet/AmountPicker';
 import { formatAmount } from '@/features/format/amount';
-import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { useDisabledReason } from '@/hooks/app/useDisabledReason';
 import { useTopUp } from '@/hooks/wallet/useTopUp';
 import type { ScreenProps } from '@/navigation/types';
 
 export function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const topUp = useTopUp(route.params?.suggestedHalalas);
   const { wallet, amountHalalas, amountError, paymentMethod, isPaying } = topUp;
+  const disabledReason = useDisabledReason(amountError && t('wallet.topUp.checkAmount'));
 
   if (!wallet) {
     return (
       <Screen title={t('wallet.topUp.title')}>
         {topUp.loadError ? (
-          <ErrorState error={topUp.loadError} onRetry={topUp.refetch} />
+          <ErrorState error={topUp.loadError} onRetry={topUp.reloadWallet} />
         ) : (
           <>
             <Skeleton height={250} />
@@ -31,7 +31,6 @@ export function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
   }
 
   const isApplePay = paymentMethod.selection?.type === 'apple_pay';
-  const amountNote = amountError && t('wallet.topUp.checkAmount');
   const footer = (
     <>
       {topUp.failure && <Notice message={topUp.failure} />}
@@ -43,7 +42,7 @@ export function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
             ? t('wallet.topUp.pay')
             : t('payments.payAmount', { amount: formatAmount(amountHalalas) })
         }
-        disabled={!isOnline || amountError !== undefined || !paymentMethod.selection}
+        disabled={disabledReason !== undefined || !paymentMethod.selection}
         busy={isPaying}
         onPress={topUp.submitTopUp}
       />
@@ -51,11 +50,7 @@ export function TopUpScreen({ route }: ScreenProps<'TopUp'>) {
   );
 
   return (
-    <Screen
-      title={t('wallet.topUp.title')}
-      footer={footer}
-      footerNote={isOnline ? amountNote : t('common.offlineReason')}
-    >
+    <Screen title={t('wallet.topUp.title')} footer={footer} footerNote={disabledReason}>
       <AmountPicker
         wallet={wallet}
         text={topUp.amountText}

@@ -40,7 +40,7 @@ export function VehicleChoiceScreen() {
             selectedCode={vehicle?.code}
             recommendation={choice.recommendation}
             onSelect={choice.selectVehicle}
-            onRetry={choice.refetch}
+            onRetry={choice.reloadQuote}
           />
           <BookingOptions
             draft={draft}

@@ -20,7 +20,7 @@ export function VehicleGuideScreen() {
           recommendation={result.recommendation}
           totalHalalas={guide.totalHalalas}
           error={result.error}
-          onRetry={result.refetch}
+          onRetry={result.reloadRecommendation}
         />
       )}
       <Button

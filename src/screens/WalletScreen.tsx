@@ -20,7 +20,7 @@ export function WalletScreen() {
   if (!wallet && error) {
     return (
       <Screen variant="tab" title={t('common.tabs.Wallet')}>
-        <ErrorState error={error} onRetry={list.refresh} />
+        <ErrorState error={error} onRetry={list.refreshList} />
       </Screen>
     );
   }
@@ -31,15 +31,11 @@ export function WalletScreen() {
         <Notice
           tone="warning"
           message={t('wallet.refreshFailed')}
-          action={{ label: t('common.retry'), onPress: list.refresh }}
+          action={{ label: t('common.retry'), onPress: list.refreshList }}
         />
       )}
       {wallet ? (
-        <BalanceCard
-          wallet={wallet}
-          isOnline={isOnline}
-          onTopUp={() => navigation.navigate('TopUp')}
-        />
+        <BalanceCard wallet={wallet} onTopUp={() => navigation.navigate('TopUp')} />
       ) : (
         <Skeleton height={182} />
       )}
@@ -48,7 +44,7 @@ export function WalletScreen() {
       </Text>
       {!entries &&
         (error ? (
-          <ErrorState error={error} onRetry={list.refresh} />
+          <ErrorState error={error} onRetry={list.refreshList} />
         ) : (
           <RowGroupSkeleton rowCount={4} />
         ))}
@@ -94,7 +90,7 @@ export function WalletScreen() {
         // Otherwise a new entry at the top would scroll the balance out of view.
         maintainVisibleContentPosition={{ disabled: true }}
         refreshing={list.isRefreshing}
-        onRefresh={list.refresh}
+        onRefresh={list.refreshList}
         onEndReached={list.loadNextPage}
       />
     </Screen>

@@ -25,7 +25,7 @@ interface AttemptRequest<Value> {
   scope: AttemptScope;
   amountHalalas: number;
   signature: string;
-  submit: (idempotencyKey: string) => Promise<Submission<Value>>;
+  submitPayment: (idempotencyKey: string) => Promise<Submission<Value>>;
 }
 
 // The server refuses with these before it looks at the key, so an earlier request may have worked.
@@ -67,7 +67,7 @@ export const runPaymentAttempt =
   async (dispatch) => {
     const idempotencyKey = await dispatch(storeIdempotencyKey(request));
     try {
-      const { payment: submitted, value } = await request.submit(idempotencyKey);
+      const { payment: submitted, value } = await request.submitPayment(idempotencyKey);
       const payment = submitted?.verificationUrl
         ? await dispatch(verifyPayment(submitted.id, submitted.verificationUrl))
         : submitted;

@@ -1,6 +1,5 @@
-import { useTranslation } from 'react-i18next';
-
-import { Dialog, Notice } from '@/components/ui';
+import { WriteNotice } from '@/components/app/WriteNotice';
+import { Dialog } from '@/components/ui';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
 
 interface DeleteDialogProps {
@@ -17,7 +16,6 @@ interface DeleteDialogProps {
 /** Confirms the deletion of a saved card or place. */
 export function DeleteDialog(props: DeleteDialogProps) {
   const { actionLabel, errorMessage, isDeleting, onDelete, ...dialogProps } = props;
-  const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
     <Dialog
@@ -32,8 +30,7 @@ export function DeleteDialog(props: DeleteDialogProps) {
         onPress: onDelete,
       }}
     >
-      {!isOnline && <Notice tone="neutral" message={t('common.offlineReason')} />}
-      {isOnline && errorMessage && <Notice message={errorMessage} />}
+      <WriteNotice errorMessage={errorMessage} />
     </Dialog>
   );
 }

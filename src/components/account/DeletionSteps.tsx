@@ -49,14 +49,14 @@ function BalanceStep({ balanceHalalas }: { balanceHalalas: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { refund, isRefunding, needsSupport } = useBalanceRefund(balanceHalalas);
+  const { requestRefund, isRefunding, needsSupport } = useBalanceRefund(balanceHalalas);
   const supportAction = {
     label: t('help.contactSupport'),
     onPress: () => navigation.navigate('Help'),
   };
   const refundAction = {
     label: t('account.deletion.refund'),
-    onPress: refund,
+    onPress: requestRefund,
     busy: isRefunding,
     disabled: !isOnline,
   };

@@ -15,7 +15,7 @@ export function NameField({ form }: { form: ReturnType<typeof useNameForm> }) {
         error={form.fieldError}
         value={form.name}
         onChangeText={form.setName}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitName}
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="words"
         autoComplete="name"

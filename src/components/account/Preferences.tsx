@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 import { ListRow, Notice, RowGroup, Sheet, SwitchRow } from '@/components/ui';
 import { useChangeLanguage } from '@/hooks/account/useChangeLanguage';
 import { useNotificationSetting } from '@/hooks/account/useNotificationSetting';
-import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { useDisabledReason } from '@/hooks/app/useDisabledReason';
 import { useLanguage } from '@/i18n/useLanguage';
 import type { Profile } from '@/store/api/generated';
 
@@ -14,7 +14,7 @@ import { LanguageChoice } from './LanguageChoice';
 export function Preferences({ profile }: { profile: Profile }) {
   const { t } = useTranslation();
   const { language } = useLanguage();
-  const isOnline = useIsOnline();
+  const disabledReason = useDisabledReason();
   const changeLanguage = useChangeLanguage();
   const notifications = useNotificationSetting(profile);
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
@@ -30,10 +30,10 @@ export function Preferences({ profile }: { profile: Profile }) {
         <SwitchRow
           icon="notifications-outline"
           title={t('account.notifications.title')}
-          subtitle={t(isOnline ? 'account.notifications.subtitle' : 'common.offlineReason')}
+          subtitle={disabledReason ?? t('account.notifications.subtitle')}
           value={notifications.isEnabled}
           onChange={notifications.setEnabled}
-          disabled={!isOnline}
+          disabled={disabledReason !== undefined}
         />
       </RowGroup>
       {notifications.isBlockedBySystem && (

@@ -55,7 +55,7 @@ function NameEditor({ fullName, onSaved }: { fullName: string; onSaved: () => vo
   return (
     <>
       <NameField form={form} />
-      <Button label={t('common.save')} busy={form.isSaving} onPress={form.submit} />
+      <Button label={t('common.save')} busy={form.isSaving} onPress={form.submitName} />
     </>
   );
 }

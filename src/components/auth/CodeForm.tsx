@@ -13,7 +13,10 @@ type CodeFormProps = { form: ReturnType<typeof useCodeForm> };
 
 export function CodeForm({ form }: CodeFormProps) {
   const { t } = useTranslation();
-  const retryAction = form.retry && { label: t('common.retry'), onPress: form.retry };
+  const retryAction = form.retryVerification && {
+    label: t('common.retry'),
+    onPress: form.retryVerification,
+  };
   return (
     <Screen>
       <StepHeading
@@ -53,7 +56,7 @@ function CodeStatus({ form }: CodeFormProps) {
       icon="refresh"
       label={t('auth.code.resend')}
       busy={form.isSending}
-      onPress={form.resend}
+      onPress={form.resendCode}
     />
   );
 }

@@ -19,7 +19,9 @@ export function PhoneForm({ title, message, form }: PhoneFormProps) {
   const { t } = useTranslation();
   return (
     <Screen
-      footer={<Button label={t('auth.phone.submit')} busy={form.isSending} onPress={form.submit} />}
+      footer={
+        <Button label={t('auth.phone.submit')} busy={form.isSending} onPress={form.submitPhone} />
+      }
     >
       <StepHeading icon="call" title={title} message={message} />
       <TextField
@@ -35,7 +37,7 @@ export function PhoneForm({ title, message, form }: PhoneFormProps) {
         error={form.fieldError}
         value={form.text}
         onChangeText={form.changeText}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitPhone}
         autoFocus
         autoComplete="tel"
         inputMode="tel"

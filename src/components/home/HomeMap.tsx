@@ -22,7 +22,7 @@ export function HomeMap() {
   const [recenterCount, setRecenterCount] = useState(0);
   const center = position ?? RIYADH_CENTER;
 
-  async function recenter() {
+  async function recenterMap() {
     await requestPosition();
     setRecenterCount((count) => count + 1);
   }
@@ -47,7 +47,7 @@ export function HomeMap() {
         label={t('home.recenter')}
         busy={isLocating}
         style={styles.recenter}
-        onPress={recenter}
+        onPress={recenterMap}
       />
     </View>
   );

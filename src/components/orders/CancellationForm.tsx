@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, ChipGroup, Divider, Notice, Text, TextField } from '@/components/ui';
+import { WriteNotice } from '@/components/app/WriteNotice';
+import { Button, Card, ChipGroup, Divider, Text, TextField } from '@/components/ui';
 import { MAX_REASON_LENGTH } from '@/constants/textLimits';
 import { formatAmount } from '@/features/format/amount';
 import { formatCountdown } from '@/features/orders/deadlines';
@@ -17,7 +18,7 @@ interface CancellationFormProps {
 export function CancellationForm({ order, terms }: CancellationFormProps) {
   const { t } = useTranslation();
   const cancellation = useCancellation(order, terms);
-  const { feeHalalas, freeSeconds, reason, errorMessage, isOnline } = cancellation;
+  const { feeHalalas, freeSeconds, reason, errorMessage } = cancellation;
   const fee = formatAmount(terms.lateFeeHalalas);
   const freeMessage =
     freeSeconds === null
@@ -56,8 +57,7 @@ export function CancellationForm({ order, terms }: CancellationFormProps) {
           onChangeText={cancellation.setOtherReason}
         />
       )}
-      {!isOnline && <Notice tone="neutral" message={t('common.offlineReason')} />}
-      {isOnline && errorMessage && <Notice message={errorMessage} />}
+      <WriteNotice errorMessage={errorMessage} />
       <Button
         variant="destructive"
         label={

@@ -1,14 +1,21 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInput, View } from 'react-native';
+import { StyleSheet, type TextInput, useWindowDimensions, View } from 'react-native';
 
 import { Icon, SwitchRow, Text, TextField } from '@/components/ui';
 import { COMPACT_FONT_SCALE, spacing } from '@/constants/theme';
 import type { CardField } from '@/features/payments/cardInput';
 import type { CardFormState } from '@/hooks/payments/useCardForm';
 
+const MIN_COLUMN_WIDTH = 110;
+
 export function CardForm({ form, disabled }: { form: CardFormState; disabled?: boolean }) {
   const { t } = useTranslation();
+  // With large text the two columns stack, so that neither label wraps.
+  const columnStyle = {
+    flexGrow: 1,
+    flexBasis: MIN_COLUMN_WIDTH * useWindowDimensions().fontScale,
+  };
   const numberRef = useRef<TextInput>(null);
   const expiryRef = useRef<TextInput>(null);
   const cvcRef = useRef<TextInput>(null);
@@ -47,7 +54,7 @@ export function CardForm({ form, disabled }: { form: CardFormState; disabled?: b
         }
       />
       <View style={styles.row}>
-        <View style={styles.column}>
+        <View style={columnStyle}>
           <TextField
             {...getFieldProps('expiry')}
             ref={expiryRef}
@@ -55,12 +62,12 @@ export function CardForm({ form, disabled }: { form: CardFormState; disabled?: b
             placeholder="MM/YY"
           />
         </View>
-        <View style={styles.column}>
+        <View style={columnStyle}>
           <TextField
             {...getFieldProps('cvc')}
             ref={cvcRef}
             autoComplete="cc-csc"
-            placeholder="CVC"
+            placeholder="000"
           />
         </View>
       </View>
@@ -83,7 +90,6 @@ export function CardForm({ form, disabled }: { form: CardFormState; disabled?: b
 const styles = StyleSheet.create({
   form: { paddingBottom: spacing.md },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, paddingTop: spacing.md },
-  column: { flexGrow: 1, flexBasis: 110 },
   privacy: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   privacyText: { flex: 1 },
 });

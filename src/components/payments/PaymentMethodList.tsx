@@ -34,7 +34,7 @@ export function PaymentMethodList({ paymentMethod, disabled }: PaymentMethodList
         <Notice
           tone="warning"
           message={t('payments.errors.methods')}
-          action={{ label: t('common.retry'), onPress: paymentMethod.reload }}
+          action={{ label: t('common.retry'), onPress: paymentMethod.reloadMethods }}
         />
       )}
       {selection ? (
@@ -82,11 +82,11 @@ interface MethodRowProps extends PaymentMethodListProps {
 }
 
 function MethodRow({ paymentMethod, method, hideMark, ...rowProps }: MethodRowProps) {
-  const { selection, select, cardForm } = paymentMethod;
+  const { selection, selectMethod, cardForm } = paymentMethod;
   const isChecked = selection !== null && isSameMethod(method, selection);
 
-  function selectMethod() {
-    select(method);
+  function chooseMethod() {
+    selectMethod(method);
     // The form can open below the visible area, and focus scrolls to it.
     if (method.type === 'new_card') cardForm.focusNumber();
   }
@@ -100,7 +100,7 @@ function MethodRow({ paymentMethod, method, hideMark, ...rowProps }: MethodRowPr
       // Apple's mark is never tinted.
       tone={isChecked && method.type !== 'apple_pay' ? 'primary' : 'neutral'}
       trailing={!hideMark && <RadioMark checked={isChecked} />}
-      onPress={selectMethod}
+      onPress={chooseMethod}
     />
   );
 }

@@ -30,7 +30,7 @@ export function PickerLayout(props: PropsWithChildren<PickerLayoutProps>) {
 
   function selectPlace(place: Pin) {
     pin.moveTo(place);
-    search.close();
+    search.closeSearch();
   }
 
   return (

@@ -16,7 +16,7 @@ export function SearchField({ search }: { search: PlaceSearch }) {
       <IconButton
         icon="close"
         label={t(search.text ? 'places.search.clear' : 'places.search.close')}
-        onPress={search.text ? () => search.setText('') : search.close}
+        onPress={search.text ? () => search.setText('') : search.closeSearch}
       />
     </View>
   );
@@ -37,7 +37,7 @@ export function SearchField({ search }: { search: PlaceSearch }) {
         value={search.text}
         trailing={search.isOpen && controls}
         onChangeText={search.setText}
-        onFocus={search.open}
+        onFocus={search.openSearch}
       />
     </View>
   );

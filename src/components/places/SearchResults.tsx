@@ -45,7 +45,7 @@ export function SearchResults({ search, onSelect }: SearchResultsProps) {
           icon="map-outline"
           tone="primary"
           title={t('places.search.chooseOnMap')}
-          onPress={search.close}
+          onPress={search.closeSearch}
         />
         {!search.hasQuery && <KnownPlaces onSelect={onSelect} />}
         <Text variant="caption" color="textSecondary" centered style={styles.credit}>
@@ -60,7 +60,7 @@ function Matches({ search, onSelect }: SearchResultsProps) {
   const { t } = useTranslation();
   const { results, error, isSearching } = search;
 
-  if (error && !isSearching) return <ErrorNotice error={error} onRetry={search.retry} />;
+  if (error && !isSearching) return <ErrorNotice error={error} onRetry={search.retrySearch} />;
   if (!results || (isSearching && results.items.length === 0)) {
     return (
       <View style={styles.skeleton}>

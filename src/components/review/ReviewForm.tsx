@@ -5,7 +5,7 @@ import { PaymentMethodList } from '@/components/payments/PaymentMethodList';
 import { Button, Card, IconButton, Notice, Screen, SwitchRow } from '@/components/ui';
 import { formatAmount } from '@/features/format/amount';
 import { formatCardLabel } from '@/features/payments/cardLabel';
-import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { useDisabledReason } from '@/hooks/app/useDisabledReason';
 import { type Booking, useConfirmation } from '@/hooks/orders/useConfirmation';
 import type { ReviewState } from '@/hooks/orders/useReview';
 import type { PaymentMethodState } from '@/hooks/payments/usePaymentMethod';
@@ -14,7 +14,7 @@ import { TripCard } from './TripCard';
 
 export function ReviewForm({ booking, review }: { booking: Booking; review: ReviewState }) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const disabledReason = useDisabledReason();
   const confirmation = useConfirmation(booking, review.finishBooking);
   const { trip, paymentMethod, isPaying, failure } = confirmation;
   const { draft } = booking;
@@ -35,7 +35,7 @@ export function ReviewForm({ booking, review }: { booking: Booking; review: Revi
       {!isBlocked && failure && <Notice {...failure} />}
       <Button
         label={t('review.confirm', { amount: formatAmount(trip.price.totalHalalas) })}
-        disabled={!isOnline || isBlocked || !paymentMethod.selection}
+        disabled={disabledReason !== undefined || isBlocked || !paymentMethod.selection}
         busy={isPaying}
         onPress={confirmation.confirmOrder}
       />
@@ -54,7 +54,7 @@ export function ReviewForm({ booking, review }: { booking: Booking; review: Revi
         />
       }
       footer={footer}
-      footerNote={isOnline ? paymentNote : t('common.offlineReason')}
+      footerNote={disabledReason ?? paymentNote}
     >
       <TripCard {...draft} {...trip} />
       <Card variant="list">

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { WriteNotice } from '@/components/app/WriteNotice';
 import { Button, ListRow, Notice, RowGroup, Sheet, type SheetProps } from '@/components/ui';
 import { useIsOnline } from '@/hooks/app/useIsOnline';
 import { useShareMove } from '@/hooks/tracking/useShareMove';
@@ -27,8 +28,7 @@ export function ShareSheet({ orderId, visible, onClose }: ShareSheetProps) {
         />
       </RowGroup>
       {share.isShared && <Notice tone="success" icon="link" message={t('sharing.active')} />}
-      {!isOnline && <Notice tone="neutral" message={t('common.offlineReason')} />}
-      {isOnline && share.errorMessage && <Notice message={share.errorMessage} />}
+      <WriteNotice errorMessage={share.errorMessage} />
       <Button
         icon="share-outline"
         label={t('sharing.share')}

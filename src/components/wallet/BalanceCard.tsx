@@ -5,16 +5,17 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Button, Text } from '@/components/ui';
 import { colors, COMPACT_FONT_SCALE, radii, spacing } from '@/constants/theme';
 import { formatAmount } from '@/features/format/amount';
+import { useDisabledReason } from '@/hooks/app/useDisabledReason';
 import type { WalletSummary } from '@/store/api/generated';
 
 interface BalanceCardProps {
   wallet: WalletSummary;
-  isOnline: boolean;
   onTopUp: () => void;
 }
 
-export function BalanceCard({ wallet, isOnline, onTopUp }: BalanceCardProps) {
+export function BalanceCard({ wallet, onTopUp }: BalanceCardProps) {
   const { t } = useTranslation();
+  const disabledReason = useDisabledReason();
   const pendingAmount = formatAmount(wallet.pendingTopUpHalalas, { signed: true });
   return (
     <View style={styles.card}>
@@ -50,12 +51,12 @@ export function BalanceCard({ wallet, isOnline, onTopUp }: BalanceCardProps) {
           variant="inverse"
           icon="add"
           label={t('wallet.topUp.title')}
-          disabled={!isOnline}
+          disabled={disabledReason !== undefined}
           onPress={onTopUp}
         />
-        {!isOnline && (
+        {disabledReason && (
           <Text variant="caption" color="onPrimary" centered>
-            {t('common.offlineReason')}
+            {disabledReason}
           </Text>
         )}
       </View>

@@ -48,25 +48,25 @@ export function createQueueWorker(options: QueueWorkerOptions) {
 
   function handleResult(clientMessageId: string, result: SendResult) {
     if (result.outcome === 'unconfirmed') {
-      retryTimer = setTimeout(flush, retryDelayMs);
+      retryTimer = setTimeout(flushQueue, retryDelayMs);
       retryDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
       return;
     }
     retryDelayMs = FIRST_RETRY_DELAY_MS;
     if (result.outcome === 'sent') options.onSent(result.message);
     else options.onRefused(clientMessageId, result.reason);
-    flush();
+    flushQueue();
   }
 
   /** Call when the queue changes or the connection returns. */
-  function flush() {
+  function flushQueue() {
     void sendNextMessage();
   }
 
-  function stop() {
+  function stopSending() {
     isStopped = true;
     clearTimeout(retryTimer);
   }
 
-  return { flush, stop };
+  return { flushQueue, stopSending };
 }

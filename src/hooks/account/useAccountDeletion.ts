@@ -28,7 +28,7 @@ export function useAccountDeletion() {
   const [isConfirming, setIsConfirming] = useState(false);
   const isBlocked = query.data !== undefined && hasBlocker(query.data);
 
-  async function confirm() {
+  async function confirmDeletion() {
     const result = await deleteAccount();
     setIsConfirming(false);
     if (result.error) return;
@@ -43,7 +43,7 @@ export function useAccountDeletion() {
     disabledReason: useDisabledReason(isBlocked ? t('account.deletion.blockedReason') : undefined),
     isConfirming,
     setIsConfirming,
-    confirm,
+    confirmDeletion,
     isDeleting,
     errorMessage: error && !isBlocked ? getErrorMessage(error, t) : undefined,
   };

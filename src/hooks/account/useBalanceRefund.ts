@@ -9,7 +9,7 @@ export function useBalanceRefund(balanceHalalas: number) {
   const { t } = useTranslation();
   const [refundBalance, { data: lastResult, isLoading }] = useRefundWalletBalanceMutation();
 
-  async function refund() {
+  async function requestRefund() {
     const { data, error } = await refundBalance();
     if (!data) return void toast.error(getErrorMessage(error, t));
     const halalas = data.refundedHalalas + data.pendingHalalas;
@@ -18,7 +18,7 @@ export function useBalanceRefund(balanceHalalas: number) {
   }
 
   return {
-    refund,
+    requestRefund,
     isRefunding: isLoading,
     /** The balance is what the last refund could not return to any card. */
     needsSupport: lastResult?.balanceHalalas === balanceHalalas,

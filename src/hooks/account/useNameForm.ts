@@ -17,7 +17,7 @@ export function useNameForm(initialName: string, onSaved?: () => void) {
   const fullName = name.trim();
   const isBlank = !/[\p{L}\p{N}]/u.test(name);
 
-  async function submit() {
+  async function submitName() {
     setHasSubmitted(true);
     if (isBlank || isTooLong(name, MAX_NAME_LENGTH) || isSaving) return;
     const { data } = await saveProfile({ profileRequest: { fullName, language } });
@@ -27,7 +27,7 @@ export function useNameForm(initialName: string, onSaved?: () => void) {
   return {
     name,
     setName,
-    submit,
+    submitName,
     isSaving,
     fieldError: hasSubmitted && isBlank ? t('account.name.required') : undefined,
     errorMessage: error && getErrorMessage(error, t),

@@ -11,14 +11,14 @@ export function useDiscardGuard(hasUnsavedText: boolean) {
   );
 
   /** Goes back without asking, once the text is saved. */
-  function leave() {
+  function leaveScreen() {
     isSaved.current = true;
     // `goBack` closes the top screen, which is another one if the save outlasted this screen.
     if (navigation.isFocused()) navigation.goBack();
   }
 
   return {
-    leave,
+    leaveScreen,
     visible: heldAction !== undefined,
     onClose: () => setHeldAction(undefined),
     onDiscard: () => heldAction && navigation.dispatch(heldAction),

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
 /** `isRefreshing` is true only for a refresh that the customer asked for. */
-export function usePullToRefresh(refetch: () => Promise<unknown>) {
+export function usePullToRefresh(reloadItems: () => Promise<unknown>) {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh() {
+  async function refreshList() {
     setIsRefreshing(true);
-    await refetch();
+    await reloadItems();
     setIsRefreshing(false);
   }
 
-  return { isRefreshing, refresh };
+  return { isRefreshing, refreshList };
 }

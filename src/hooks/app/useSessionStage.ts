@@ -7,7 +7,7 @@ import { restoreSession } from '@/store/session';
 
 type SessionStage =
   | { name: 'restoring' | 'loadingProfile' | 'signedOut' | 'profileSetup' | 'ready' }
-  | { name: 'failed'; error: unknown; retry: () => void };
+  | { name: 'failed'; error: unknown; retryLaunch: () => void };
 
 /** Decides which group of screens the navigator shows. */
 export function useSessionStage(): SessionStage {
@@ -22,10 +22,10 @@ export function useSessionStage(): SessionStage {
 
   if (restoration === 'pending') return { name: 'restoring' };
   if (restoration === 'failed') {
-    return { name: 'failed', error: null, retry: () => void dispatch(restoreSession()) };
+    return { name: 'failed', error: null, retryLaunch: () => void dispatch(restoreSession()) };
   }
   if (!token) return { name: 'signedOut' };
   if (profile && profile.id === ownerId) return { name: 'ready' };
   if (token === tokenWithoutProfile) return { name: 'profileSetup' };
-  return error ? { name: 'failed', error, retry: refetch } : { name: 'loadingProfile' };
+  return error ? { name: 'failed', error, retryLaunch: refetch } : { name: 'loadingProfile' };
 }

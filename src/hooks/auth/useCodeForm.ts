@@ -24,7 +24,7 @@ export function useCodeForm(
   const [isVerifying, setIsVerifying] = useState(false);
   const [verifyError, setVerifyError] = useState<unknown>(null);
 
-  async function submit(completeCode: string) {
+  async function submitCode(completeCode: string) {
     setIsVerifying(true);
     setVerifyError(null);
     try {
@@ -44,10 +44,10 @@ export function useCodeForm(
     setCode(newCode);
     setVerifyError(null);
     clearSendError();
-    if (newCode.length === CODE_LENGTH) void submit(newCode);
+    if (newCode.length === CODE_LENGTH) void submitCode(newCode);
   }
 
-  async function resend() {
+  async function resendCode() {
     setVerifyError(null);
     const newPendingCode = await sendCode(phone);
     if (!newPendingCode) return;
@@ -63,8 +63,9 @@ export function useCodeForm(
     isVerifying,
     isRefused: verifyError !== null && !isRetryable(verifyError),
     errorMessage: error ? getErrorMessage(error, t) : undefined,
-    retry: verifyError && isRetryable(verifyError) ? () => void submit(code) : undefined,
-    resend,
+    retryVerification:
+      verifyError && isRetryable(verifyError) ? () => void submitCode(code) : undefined,
+    resendCode,
     resendSeconds,
     isSending,
   };

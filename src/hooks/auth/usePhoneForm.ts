@@ -19,7 +19,7 @@ export function usePhoneForm(onCodeSent: (pendingCode: PendingCode) => void) {
     clearSendError();
   }
 
-  async function submit() {
+  async function submitPhone() {
     const phone = parsePhoneNumber(text);
     setIsInvalid(phone === null);
     if (phone === null || isSending) return;
@@ -30,7 +30,7 @@ export function usePhoneForm(onCodeSent: (pendingCode: PendingCode) => void) {
   return {
     text,
     changeText,
-    submit,
+    submitPhone,
     isSending,
     fieldError: isInvalid ? t('auth.phone.invalid') : undefined,
     errorMessage: sendError ? getErrorMessage(sendError, t) : undefined,

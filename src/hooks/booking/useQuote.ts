@@ -23,7 +23,7 @@ export function useQuote({ pollingInterval = 0 } = {}) {
     /** `quote` is for the draft's previous stops or loaders, and the new one is loading. */
     isOutdated,
     error,
-    refetch: query.refetch,
+    reloadQuote: query.refetch,
   };
 }
 

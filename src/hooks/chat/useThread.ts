@@ -21,7 +21,7 @@ export function useThread(orderId: string) {
   return {
     thread,
     error: newestPage.error ?? olderPageError,
-    retry: newestPage.error ? () => void newestPage.refetch() : loadOlderMessages,
+    reloadMessages: newestPage.error ? () => void newestPage.refetch() : loadOlderMessages,
     isLoadingOlder: olderPage.isFetching,
     loadOlderMessages,
   };

@@ -21,7 +21,7 @@ export function useHelp(orderId: string | undefined) {
     contact: contact.data,
     reports: reports.data?.items,
     error: getLoadError(contact) ?? getLoadError(reports),
-    retry: () => void (contact.error ? contact : reports).refetch(),
+    reloadHelp: () => void (contact.error ? contact : reports).refetch(),
     callSupport: (phone: string) => openLink(`tel:${phone.replace(/[^+\d]/g, '')}`),
     emailSupport: (email: string) => {
       const subject = orderId ? t('help.emailSubject', { orderId }) : t('common.appName');

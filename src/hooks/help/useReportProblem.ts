@@ -29,7 +29,7 @@ export function useReportProblem(orderId: string) {
     const reportRequest = { clientReportId, category, description, photoIds };
     if ((await createReport({ orderId, reportRequest })).error) return;
     toast.success(t('help.report.sent'));
-    discardGuard.leave();
+    discardGuard.leaveScreen();
   }
 
   function findDisabledReason() {

@@ -24,7 +24,7 @@ export function useInvoice(orderId: string, documentRef: RefObject<View | null>)
   return {
     invoice: query.data,
     error: getLoadError(query),
-    refetch: query.refetch,
+    reloadInvoice: query.refetch,
     isSharing,
     shareInvoice,
   };

@@ -12,7 +12,7 @@ export function useOrderDetail(orderId: string) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const bookAgain = useBookAgain();
-  const { order, error, refetch } = useOrder(orderId);
+  const { order, error, reloadOrder } = useOrder(orderId);
   const isUnpaid = order?.status === 'delivered' && order.paymentStatus === 'failed';
   const openScreen = (name: OrderScreenName) => navigation.navigate(name, { orderId });
 
@@ -29,7 +29,7 @@ export function useOrderDetail(orderId: string) {
   return {
     order,
     error,
-    refetch,
+    reloadOrder,
     isUnpaid,
     mainAction: order && chooseMainAction(order),
     openScreen,

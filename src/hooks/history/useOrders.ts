@@ -14,7 +14,7 @@ export function useOrders() {
   const isOnline = useIsOnline();
   const query = useListOrderPagesInfiniteQuery();
   const { data, error, isFetching, isFetchingNextPage } = query;
-  const { isRefreshing, refresh: refreshOrders } = usePullToRefresh(query.refetch);
+  const { isRefreshing, refreshList: refreshOrders } = usePullToRefresh(query.refetch);
   const items = useMemo(
     () => data && groupOrders(data.pages.flatMap((page) => page.items)),
     [data],

@@ -15,7 +15,7 @@ export function useRate(orderId: string) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = useServices();
-  const { order, error: loadError, refetch } = useOrder(orderId);
+  const { order, error: loadError, reloadOrder } = useOrder(orderId);
   const [rateOrder, { isLoading: isSaving, error: saveError }] = useRateOrderMutation();
   const [editedStars, setStars] = useState<number>();
   const [editedReview, setReview] = useState<string>();
@@ -29,7 +29,7 @@ export function useRate(orderId: string) {
     if ((await rateOrder({ orderId, ratingRequest: { stars, review } })).error) return;
     haptics.play('success');
     toast.success(t('rating.thanks'));
-    discardGuard.leave();
+    discardGuard.leaveScreen();
   }
 
   function findDisabledReason() {
@@ -40,7 +40,7 @@ export function useRate(orderId: string) {
   return {
     order,
     loadError,
-    refetch,
+    reloadOrder,
     stars,
     setStars,
     review,
@@ -50,6 +50,6 @@ export function useRate(orderId: string) {
     discardGuard,
     disabledReason: useDisabledReason(findDisabledReason()),
     submitRating,
-    close: navigation.goBack,
+    skipRating: navigation.goBack,
   };
 }

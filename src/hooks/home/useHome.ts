@@ -49,7 +49,7 @@ export function useHome() {
     isLoaded,
     isNewCustomer: !activeOrder && known.recentOrders?.length === 0,
     error: getLoadError(activeOrderQuery) ?? known.error,
-    retry: () => Promise.all([activeOrderQuery.refetch(), known.retry()]),
+    reloadHome: () => Promise.all([activeOrderQuery.refetch(), known.reloadPlaces()]),
     startBooking: () => navigation.navigate('LocationPicker', { stop: 'pickup' }),
     startFrom,
     addPlace: (kind: SavedPlaceKind) => navigation.navigate('SavePlace', { kind }),

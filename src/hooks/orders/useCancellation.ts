@@ -52,7 +52,6 @@ export function useCancellation(order: OrderDetail, terms: CancellationTerms) {
     otherReason,
     setOtherReason,
     errorMessage: error && getErrorMessage(error, t),
-    isOnline,
     canCancel: isOnline && !(reason === 'other' && isTooLong(otherReason, MAX_REASON_LENGTH)),
     isCancelling: isLoading,
     cancelOrder,

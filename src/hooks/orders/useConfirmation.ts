@@ -33,7 +33,7 @@ export function useConfirmation(booking: Booking, onConfirmed: (orderId: string)
   const trip = repricedTrip ?? booking.quotedTrip;
   const amountHalalas = trip.price.totalHalalas;
   const paymentMethod = usePaymentMethod({ amountHalalas, allowWallet: true });
-  const { pay, isPaying } = usePayment(paymentMethod);
+  const { makePayment, isPaying } = usePayment(paymentMethod);
 
   function showFailure(message: string, error: unknown) {
     haptics.play('error');
@@ -57,11 +57,12 @@ export function useConfirmation(booking: Booking, onConfirmed: (orderId: string)
     if (!paymentMethod.selection) return;
     const request = buildOrderRequest(booking.draft, paymentMethod.selection, amountHalalas);
     setFailure(undefined);
-    const outcome = await pay({
+    const outcome = await makePayment({
       scope: 'order',
       amountHalalas,
       details: JSON.stringify(request),
-      submit: (idempotencyKey, source) => dispatch(submitOrder(idempotencyKey, request, source)),
+      submitPayment: (idempotencyKey, source) =>
+        dispatch(submitOrder(idempotencyKey, request, source)),
     });
     if (outcome.status === 'succeeded') onConfirmed(outcome.value);
     if (outcome.status === 'failed') showFailure(outcome.message, outcome.error);

@@ -12,6 +12,6 @@ export function useOrder(orderId: string) {
     /** When `order.serverTime` arrived, on the phone's clock. */
     receivedAtMs: (query.currentData ? query : activeQuery).fulfilledTimeStamp ?? 0,
     error: order ? undefined : getLoadError(query),
-    refetch: query.refetch,
+    reloadOrder: query.refetch,
   };
 }

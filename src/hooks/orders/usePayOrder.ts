@@ -15,10 +15,10 @@ export function usePayOrder({ navigation, route }: ScreenProps<'PayOrder'>) {
   const { orderId } = route.params;
   const dispatch = useAppDispatch();
   const { haptics } = useServices();
-  const { order, error, refetch } = useOrder(orderId);
+  const { order, error, reloadOrder } = useOrder(orderId);
   const amountHalalas = order?.totalHalalas ?? 0;
   const paymentMethod = usePaymentMethod({ amountHalalas, allowWallet: true });
-  const { pay, isPaying } = usePayment(paymentMethod);
+  const { makePayment, isPaying } = usePayment(paymentMethod);
   const [failureMessage, setFailureMessage] = useState<string>();
   const isSettled = order !== undefined && order.status !== 'delivered';
 
@@ -30,11 +30,11 @@ export function usePayOrder({ navigation, route }: ScreenProps<'PayOrder'>) {
 
   async function payOrder() {
     setFailureMessage(undefined);
-    const outcome = await pay({
+    const outcome = await makePayment({
       scope: 'repayment',
       amountHalalas,
       details: orderId,
-      submit: (idempotencyKey, source) =>
+      submitPayment: (idempotencyKey, source) =>
         dispatch(submitOrderPayment(idempotencyKey, orderId, source)),
     });
     if (outcome.status === 'cancelled') return;
@@ -45,7 +45,7 @@ export function usePayOrder({ navigation, route }: ScreenProps<'PayOrder'>) {
   return {
     order,
     error,
-    refetch,
+    reloadOrder,
     paymentMethod,
     // A held payment is being captured.
     isBusy: isPaying || order?.paymentStatus !== 'failed',

@@ -16,7 +16,7 @@ export function useReview({ navigation }: ScreenProps<'Review'>) {
   const dispatch = useAppDispatch();
   const openOrder = useOpenOrder();
   const draft = useAppSelector(selectDraft);
-  const { quote, vehicle, isOutdated, error, refetch } = useQuote();
+  const { quote, vehicle, isOutdated, error, reloadQuote } = useQuote();
   const activeOrder = useGetActiveOrderQuery().data?.order;
   const [confirmedOrderId, setConfirmedOrderId] = useState<string>();
   const { pickup, dropoff } = draft;
@@ -43,7 +43,7 @@ export function useReview({ navigation }: ScreenProps<'Review'>) {
     isVehicleUnavailable: quote !== undefined && !vehicle,
     hasActiveOrder: Boolean(activeOrder),
     error,
-    refetch,
+    reloadQuote,
     finishBooking,
     openActiveOrder: () => activeOrder && openOrder(activeOrder),
     setDeliveryCodeEnabled: (deliveryCodeEnabled: boolean) =>

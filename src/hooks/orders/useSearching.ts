@@ -8,7 +8,7 @@ import { useStatusRedirect } from './useStatusRedirect';
 
 export function useSearching({ navigation, route }: ScreenProps<'Searching'>) {
   const dispatch = useAppDispatch();
-  const { order, receivedAtMs, error, refetch } = useOrder(route.params.orderId);
+  const { order, receivedAtMs, error, reloadOrder } = useOrder(route.params.orderId);
   useStatusRedirect(order);
 
   function retrySearch() {
@@ -21,7 +21,7 @@ export function useSearching({ navigation, route }: ScreenProps<'Searching'>) {
     order,
     receivedAtMs,
     error,
-    refetch,
+    reloadOrder,
     retrySearch,
     returnHome: () => navigation.popTo('Tabs', { screen: 'Home' }),
   };

@@ -49,7 +49,7 @@ export function useCardForm() {
   }
 
   /** Returns the card, or null after showing the errors and focusing the first one. */
-  function submit(): CardDetails | null {
+  function validateCard(): CardDetails | null {
     const invalidField = FIELDS.find((field) => statuses[field] !== 'valid');
     if (!invalidField) return convertToCardDetails(input);
     setFinishedFields(FIELDS);
@@ -67,6 +67,6 @@ export function useCardForm() {
     changeField,
     finishField,
     focusNumber: () => setFocusRequest({ field: 'number' }),
-    submit,
+    validateCard,
   };
 }

@@ -22,7 +22,10 @@ interface PaymentRequest<Value> {
   /** Describes the purchase. A change replaces the idempotency key. */
   details?: string;
   /** Sends the request, and throws its API error. `source` is null for the wallet. */
-  submit: (idempotencyKey: string, source: PaymentSource | null) => Promise<Submission<Value>>;
+  submitPayment: (
+    idempotencyKey: string,
+    source: PaymentSource | null,
+  ) => Promise<Submission<Value>>;
 }
 
 type PaymentOutcome<Value> =
@@ -31,7 +34,7 @@ type PaymentOutcome<Value> =
   | { status: 'failed'; message: string; error?: unknown };
 
 /** Pays with the selected method, from the card form or sheet to the end of 3-D Secure. */
-export function usePayment({ selection, select, purpose, cardForm }: PaymentMethodState) {
+export function usePayment({ selection, selectMethod, purpose, cardForm }: PaymentMethodState) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const collectSource = usePaymentSource(cardForm);
@@ -51,7 +54,7 @@ export function usePayment({ selection, select, purpose, cardForm }: PaymentMeth
 
   async function payWithMethod<Value>(
     method: PaymentSelection,
-    { scope, amountHalalas, details, submit }: PaymentRequest<Value>,
+    { scope, amountHalalas, details, submitPayment }: PaymentRequest<Value>,
   ): Promise<PaymentOutcome<Value>> {
     const collected = await collectSource(method, amountHalalas);
     if (!collected) return { status: 'cancelled' };
@@ -63,7 +66,7 @@ export function usePayment({ selection, select, purpose, cardForm }: PaymentMeth
       scope,
       amountHalalas,
       signature: JSON.stringify([method, collected.cardLast4, details]),
-      submit: (idempotencyKey) => submit(idempotencyKey, collected.source),
+      submitPayment: (idempotencyKey) => submitPayment(idempotencyKey, collected.source),
     });
     const outcome = await dispatch(attempt).then(
       convertToOutcome,
@@ -75,15 +78,17 @@ export function usePayment({ selection, select, purpose, cardForm }: PaymentMeth
       dispatch(methodUsed([purpose, { type: 'saved_card' }]));
     }
     // The sheet can have timed out, and its state must not hide the payment's result.
-    collected.complete?.(isSuccess).catch(console.error);
+    collected.completeSheet?.(isSuccess).catch(console.error);
     return outcome;
   }
 
-  async function pay<Value>(request: PaymentRequest<Value>): Promise<PaymentOutcome<Value>> {
+  async function makePayment<Value>(
+    request: PaymentRequest<Value>,
+  ): Promise<PaymentOutcome<Value>> {
     if (!selection || isPayingRef.current) return { status: 'cancelled' };
     isPayingRef.current = true;
     setIsPaying(true);
-    select(selection);
+    selectMethod(selection);
     try {
       return await payWithMethod(selection, request);
     } catch {
@@ -94,5 +99,5 @@ export function usePayment({ selection, select, purpose, cardForm }: PaymentMeth
     }
   }
 
-  return { pay, isPaying };
+  return { makePayment, isPaying };
 }

@@ -23,7 +23,7 @@ export function usePaymentMethod({ amountHalalas, allowWallet }: PaymentMethodOp
   const navigation = useNavigation();
   const purpose: PaymentPurpose = allowWallet ? 'order' : 'topUp';
   const lastMethod = useAppSelector((state) => state.payments.lastMethods[purpose]);
-  const [chosenMethod, select] = useState<PaymentSelection>();
+  const [chosenMethod, selectMethod] = useState<PaymentSelection>();
   const walletQuery = useGetWalletQuery(undefined, { skip: !allowWallet });
   const cardsQuery = useListCardsQuery();
   const isApplePayAvailable = useApplePayAvailability();
@@ -44,7 +44,7 @@ export function usePaymentMethod({ amountHalalas, allowWallet }: PaymentMethodOp
 
   function openTopUp() {
     // Takes effect on return, once the balance covers the amount.
-    select({ type: 'wallet' });
+    selectMethod({ type: 'wallet' });
     navigation.navigate('TopUp', {
       suggestedHalalas: wallet && suggestTopUp(wallet, amountHalalas),
     });
@@ -53,14 +53,14 @@ export function usePaymentMethod({ amountHalalas, allowWallet }: PaymentMethodOp
   return {
     purpose,
     selection: isLoading ? null : chooseMethod(options, [chosenMethod, lastMethod]),
-    select,
+    selectMethod,
     wallet,
     isWalletSufficient,
     cards,
     isApplePayAvailable,
     cardForm,
     hasLoadError: failedQueries.length > 0,
-    reload: () => failedQueries.forEach((query) => void query.refetch()),
+    reloadMethods: () => failedQueries.forEach((query) => void query.refetch()),
     openTopUp,
   };
 }

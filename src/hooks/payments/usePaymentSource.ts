@@ -14,7 +14,7 @@ interface CollectedSource {
   /** Tells a retry with the same card from a change of card. */
   cardLast4?: string;
   /** Reports the result to the Apple Pay sheet. */
-  complete?: (isSuccess: boolean) => Promise<void>;
+  completeSheet?: (isSuccess: boolean) => Promise<void>;
 }
 
 /** Returns a function that tokenizes the card or shows the Apple Pay sheet, as selected. */
@@ -29,7 +29,7 @@ export function usePaymentSource(cardForm: CardFormState) {
   }
 
   async function collectCard(): Promise<CollectedSource | null> {
-    const card = cardForm.submit();
+    const card = cardForm.validateCard();
     if (!card) return null;
     const token = await cardTokenizer.tokenizeCard(card, await loadConfig());
     return {
@@ -46,7 +46,7 @@ export function usePaymentSource(cardForm: CardFormState) {
     if (!sheet) return null;
     return {
       source: { type: 'apple_pay', paymentData: sheet.paymentData },
-      complete: sheet.complete,
+      completeSheet: sheet.complete,
     };
   }
 

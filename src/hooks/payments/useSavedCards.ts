@@ -31,7 +31,7 @@ export function useSavedCards() {
   return {
     cards: query.data?.items,
     error: getLoadError(query),
-    refetch: query.refetch,
+    reloadCards: query.refetch,
     dialog,
     askToDelete,
     closeDialog,

@@ -14,6 +14,6 @@ export function useKnownPlaces() {
     recentOrders,
     recentPlaces: listRecentPlaces(recentOrders ?? [], saved.data?.items ?? []),
     error: getLoadError(orders),
-    retry: () => Promise.all([saved.refetch(), orders.refetch()]),
+    reloadPlaces: () => Promise.all([saved.refetch(), orders.refetch()]),
   };
 }

@@ -67,7 +67,7 @@ export function usePin(defaultPin: Pin) {
   }
 
   /** Follows `defaultPin` again. */
-  function reset() {
+  function resetPin() {
     moveCount.current += 1;
     setChosenPin(undefined);
     setCameraTarget(undefined);
@@ -91,6 +91,6 @@ export function usePin(defaultPin: Pin) {
     moveToDevice,
     startPan,
     endPan,
-    reset,
+    resetPin,
   };
 }

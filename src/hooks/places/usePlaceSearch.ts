@@ -28,7 +28,7 @@ export function usePlaceSearch(proximity: Coordinates, isInitiallyOpen: boolean)
     isActive ? { q: sentText, proximity: formatCoordinates(proximity) } : skipToken,
   );
 
-  function close() {
+  function closeSearch() {
     Keyboard.dismiss();
     setIsOpen(false);
     setText('');
@@ -36,14 +36,14 @@ export function usePlaceSearch(proximity: Coordinates, isInitiallyOpen: boolean)
 
   return {
     isOpen,
-    open: () => setIsOpen(true),
-    close,
+    openSearch: () => setIsOpen(true),
+    closeSearch,
     text,
     setText,
     hasQuery: typedText !== '',
     isSearching: typedText !== '' && (isFetching || sentText !== typedText),
     results: isActive ? data : undefined,
     error,
-    retry: refetch,
+    retrySearch: refetch,
   };
 }

@@ -7,7 +7,7 @@ import { getErrorMessage } from '@/features/errors/apiError';
 import { RIYADH_CENTER } from '@/features/map/coordinates';
 import { isTooLong } from '@/features/text/length';
 import { useDiscardGuard } from '@/hooks/app/useDiscardGuard';
-import { useIsOnline } from '@/hooks/app/useIsOnline';
+import { useDisabledReason } from '@/hooks/app/useDisabledReason';
 import type { StackParams } from '@/navigation/types';
 import { useSavePlaceMutation } from '@/store/api/placesApi';
 
@@ -17,7 +17,6 @@ import { usePlaceSearch } from './usePlaceSearch';
 
 export function useSavePlace({ kind, savedPlace }: StackParams['SavePlace']) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const { position } = useDeviceLocation();
   const pin = usePin(savedPlace ?? position ?? RIYADH_CENTER);
   const search = usePlaceSearch(pin.place, false);
@@ -30,11 +29,11 @@ export function useSavePlace({ kind, savedPlace }: StackParams['SavePlace']) {
   const discardGuard = useDiscardGuard(pin.hasUnsavedNote || name !== initialName);
   const isNameMissing = kind === 'other' && name.trim() === '';
 
-  async function save() {
+  async function submitPlace() {
     setIsSubmitted(true);
     if (isNameMissing || isTooLong(name, MAX_PLACE_NAME_LENGTH)) return;
     const result = await savePlace({ placeId, savedPlaceRequest: { ...pin.place, kind, name } });
-    if (result.data) discardGuard.leave();
+    if (result.data) discardGuard.leaveScreen();
   }
 
   return {
@@ -46,8 +45,8 @@ export function useSavePlace({ kind, savedPlace }: StackParams['SavePlace']) {
     nameError: isSubmitted && isNameMissing ? t('places.saved.nameRequired') : undefined,
     problem: pin.isOutside ? t('places.picker.outside') : undefined,
     saveError: error && getErrorMessage(error, t),
-    isOnline,
+    disabledReason: useDisabledReason(),
     isSaving,
-    save,
+    submitPlace,
   };
 }

@@ -27,7 +27,7 @@ export function useSavedPlaces() {
   return {
     places: query.data?.items,
     error: getLoadError(query),
-    retry: query.refetch,
+    reloadPlaces: query.refetch,
     openEditor: (kind: SavedPlaceKind, savedPlace?: SavedPlaceEntry) =>
       navigation.navigate('SavePlace', { kind, savedPlace }),
     placeToDelete,

@@ -44,13 +44,13 @@ export function useStopPicker({ navigation, route }: ScreenProps<'LocationPicker
   function savePinAs(target: StopName) {
     dispatch(draftUpdated({ [target]: pin.place }));
     if (!pin.hasLabel) void dispatch(completeStopLabel(target, pin.place));
-    pin.reset();
+    pin.resetPin();
   }
 
-  function confirm() {
+  function confirmStop() {
     Keyboard.dismiss();
     savePinAs(stop);
-    if (isEditing) discardGuard.leave();
+    if (isEditing) discardGuard.leaveScreen();
     else if (isFirstStep) navigation.navigate('LocationPicker', { stop: 'dropoff' });
     else navigation.navigate('VehicleChoice');
   }
@@ -71,7 +71,7 @@ export function useStopPicker({ navigation, route }: ScreenProps<'LocationPicker
     isUnset,
     canConfirm,
     canSwap: canConfirm && otherPlace !== null,
-    confirm,
+    confirmStop,
     swapStops,
     editOtherStop: () =>
       navigation.navigate('LocationPicker', { stop: OTHER_STOP[stop], isEditing: true }),

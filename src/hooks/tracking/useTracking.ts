@@ -7,14 +7,14 @@ import { useStatusRedirect } from '@/hooks/orders/useStatusRedirect';
 
 export function useTracking(orderId: string) {
   const navigation = useNavigation();
-  const { order, error, refetch } = useOrder(orderId);
+  const { order, error, reloadOrder } = useOrder(orderId);
   const [openSheet, setOpenSheet] = useState<'cancel' | 'share' | null>(null);
   useStatusRedirect(order);
 
   return {
     order: order && getOrderScreen(order.status) === 'Tracking' ? order : undefined,
     error,
-    reloadOrder: refetch,
+    reloadOrder,
     openSheet,
     setOpenSheet,
     openChat: () => navigation.navigate('Chat', { orderId }),

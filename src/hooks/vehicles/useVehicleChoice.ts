@@ -21,7 +21,7 @@ export function useVehicleChoice() {
   const draft = useAppSelector(selectDraft);
   const isFocused = useIsFocused();
   const pollingInterval = isFocused ? PICKUP_ETA_REFRESH_INTERVAL_MS : 0;
-  const { quote, vehicle, isOutdated, error, refetch } = useQuote({ pollingInterval });
+  const { quote, vehicle, isOutdated, error, reloadQuote } = useQuote({ pollingInterval });
   const { itemCount, recommendation } = useVehicleRecommendation();
   const [isItemsSheetOpen, setIsItemsSheetOpen] = useState(false);
   const photos = usePhotoUploads({
@@ -53,7 +53,7 @@ export function useVehicleChoice() {
     vehicle,
     isOutdated,
     error,
-    refetch,
+    reloadQuote,
     itemCount,
     recommendation,
     photos,

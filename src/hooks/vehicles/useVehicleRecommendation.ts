@@ -13,5 +13,11 @@ export function useVehicleRecommendation() {
     itemCount > 0 ? { recommendationRequest: { itemCounts } } : skipToken,
   );
   const { data, isOutdated, error } = getLatestResult(query);
-  return { itemCount, recommendation: data, isOutdated, error, refetch: query.refetch };
+  return {
+    itemCount,
+    recommendation: data,
+    isOutdated,
+    error,
+    reloadRecommendation: query.refetch,
+  };
 }

@@ -29,7 +29,7 @@ export function useTopUp(suggestedHalalas?: number) {
   const [failure, setFailure] = useState<string>();
   const amountHalalas = parseAmount(amountText);
   const paymentMethod = usePaymentMethod({ amountHalalas: amountHalalas ?? 0, allowWallet: false });
-  const { pay, isPaying } = usePayment(paymentMethod);
+  const { makePayment, isPaying } = usePayment(paymentMethod);
 
   // The amount of an unfinished top-up already counts towards the cap, so it is not checked again.
   const isRetry = amountHalalas === unfinishedHalalas;
@@ -51,10 +51,10 @@ export function useTopUp(suggestedHalalas?: number) {
   async function submitTopUp() {
     if (amountHalalas === null || amountError) return;
     setFailure(undefined);
-    const outcome = await pay({
+    const outcome = await makePayment({
       scope: 'topUp',
       amountHalalas,
-      async submit(idempotencyKey, source) {
+      async submitPayment(idempotencyKey, source) {
         if (!source) throw new Error('source is null, but the wallet cannot pay for a top-up');
         const topUpRequest = { amountHalalas, source };
         const result = await topUpWallet({
@@ -74,7 +74,7 @@ export function useTopUp(suggestedHalalas?: number) {
   return {
     wallet,
     loadError: getLoadError(walletQuery),
-    refetch: walletQuery.refetch,
+    reloadWallet: walletQuery.refetch,
     amountText,
     setAmountText,
     amountHalalas,

@@ -5,7 +5,7 @@ import { useGetWalletQuery, useListWalletEntriesInfiniteQuery } from '@/store/ap
 export function useWallet() {
   const summary = useGetWalletQuery();
   const history = useListWalletEntriesInfiniteQuery();
-  const { isRefreshing, refresh } = usePullToRefresh(() =>
+  const { isRefreshing, refreshList } = usePullToRefresh(() =>
     Promise.all([summary.refetch(), history.refetch()]),
   );
 
@@ -16,7 +16,7 @@ export function useWallet() {
     isRefreshing,
     isLoadingNextPage: history.isFetchingNextPage,
     hasNextPageFailed: history.isFetchNextPageError,
-    refresh,
+    refreshList,
     loadNextPage: useLoadNextPage(history),
   };
 }

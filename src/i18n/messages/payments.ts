@@ -12,7 +12,7 @@ export const payments = defineMessages(
     card: {
       number: 'Card number',
       expiry: 'Expiry date',
-      cvc: 'Security code',
+      cvc: 'CVC',
       save: 'Save this card',
       privacy: 'Your card details go straight to the payment provider.',
       expired: 'This card has expired',

@@ -55,13 +55,13 @@ export const exchangeMessages: Effect = ({ dispatch, getState, services, startLi
     socket.onEvent('order:status', ({ status, previousStatus }) => {
       if (status === 'assigned' || previousStatus === 'assigned') refetchChats();
     }),
-    socket.onConnect(worker.flush),
+    socket.onConnect(worker.flushQueue),
     startListening({
       predicate: (_, state, previous) =>
         selectQueue(state) !== selectQueue(previous) ||
         selectIsOnline(state) !== selectIsOnline(previous),
-      effect: worker.flush,
+      effect: worker.flushQueue,
     }),
-    worker.stop,
+    worker.stopSending,
   ];
 };

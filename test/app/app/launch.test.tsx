@@ -29,7 +29,7 @@ test.each(['{not json', '{"queries":"7"}', '{"queries":"null"}'])(
 test('a request times out after 15 seconds and can be retried', async () => {
   const { server } = await renderApp({ routes: { 'GET /me': withholdReply } });
   await advanceTime(15_000);
-  expect(screen.getByText('This is taking too long. Try again.')).toBeOnTheScreen();
+  expect(screen.getByText('This is taking too long. Check your internet.')).toBeOnTheScreen();
 
   server.setReply('GET /me', PROFILE);
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));

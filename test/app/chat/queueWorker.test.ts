@@ -24,7 +24,7 @@ function createWorker(...bodies) {
 }
 
 async function flushFor(worker, milliseconds) {
-  worker.flush();
+  worker.flushQueue();
   await jest.advanceTimersByTimeAsync(milliseconds);
 }
 
@@ -48,7 +48,7 @@ test('nothing is sent while disconnected', async () => {
 test('a flush during a send does not send the message twice', async () => {
   const worker = createWorker('1');
 
-  worker.flush();
+  worker.flushQueue();
   await flushFor(worker, 0);
 
   expect(worker.listSentBodies()).toEqual(['1']);
@@ -101,7 +101,7 @@ test('a stopped worker does not retry', async () => {
   worker.sendMessage.mockResolvedValue(UNCONFIRMED);
   await flushFor(worker, 0);
 
-  worker.stop();
+  worker.stopSending();
   await flushFor(worker, 60_000);
 
   expect(worker.listSentBodies()).toEqual(['1']);

@@ -34,5 +34,5 @@ export async function enterCard(number = '4111111111111111') {
   await pressControl(/New card/, 'radio');
   await fillField('Card number', number);
   await fillField('Expiry date', '1245');
-  await fillField('Security code', '123');
+  await fillField('CVC', '123');
 }
