@@ -2,6 +2,7 @@ import { signInNewUser } from '../e2e/support/Customer';
 import { TEST_CARDS } from '../e2e/support/sampleData';
 import { generatePhoneNumber } from '../e2e/support/Server';
 import { requestCode } from '../e2e/support/signIn';
+import { holdRequests } from './support/requests';
 import { describeInBothLanguages, expect, test } from './support/scenario';
 
 const LONGEST_NAMES = {
@@ -35,9 +36,31 @@ describeInBothLanguages((language) => {
     await capture('code');
 
     await page.keyboard.type('456');
+    await expect(page.getByRole('alert')).toBeVisible();
     await clock.advanceSeconds(60);
     await expect(page.getByRole('button', { name: t('auth.code.resend') })).toBeVisible();
     await capture('code-wrong');
+  });
+
+  test('phone and code while busy', async ({ app, page, server, t, capture }) => {
+    await app.open('/');
+    await page.getByRole('button', { name: t('auth.continueWithPhone') }).click();
+    const phone = generatePhoneNumber();
+    const startFailing = await holdRequests(page, `${server.urls.api}/auth/phone/start`);
+    const submitButton = page.getByRole('button', { name: t('auth.phone.submit') });
+    await page.getByRole('textbox', { name: t('auth.phone.label') }).fill(phone);
+    await submitButton.click();
+    await expect(submitButton).toBeDisabled();
+    await capture('phone-busy');
+
+    startFailing();
+    await expect(submitButton).toBeEnabled();
+    await page.unroute(`${server.urls.api}/auth/phone/start`);
+    await requestCode(page, t, phone);
+    await holdRequests(page, `${server.urls.api}/auth/phone/verify`);
+    await page.keyboard.type('123456');
+    await expect(page.getByText(t('auth.code.verifying'))).toBeVisible();
+    await capture('code-busy');
   });
 
   test('profile setup', async ({ app, page, server, t, capture }) => {

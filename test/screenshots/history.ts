@@ -84,6 +84,18 @@ describeInBothLanguages((language) => {
     await capture('invoice-end', page.getByRole('img', { name: t('invoice.qrCode') }));
   });
 
+  test('rating that does not load', async ({ app, page, customer, server, t, capture }) => {
+    const order = await customer.createOrder({ status: 'completed' });
+    const startFailing = await holdRequests(page, `${server.urls.api}/orders/${order.id}`);
+    await app.open('/orders', customer);
+    await expect(page.getByRole('button', { name: t('rating.skip') })).toBeVisible();
+    await capture('rate-loading');
+
+    startFailing();
+    await expect(page.getByText(t('common.errors.title'))).toBeVisible();
+    await capture('rate-error');
+  });
+
   test('cancelled order', async ({ app, page, customer, clock, t, capture }) => {
     const order = await customer.createOrder({ status: 'assigned', driverName });
     await clock.advanceSeconds(300);

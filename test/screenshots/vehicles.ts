@@ -30,6 +30,17 @@ describeInBothLanguages((language) => {
     await capture('choice-with-items');
   });
 
+  test('guide when nothing fits', async ({ app, page, customer, t, capture }) => {
+    await openVehicleChoice(app, page, customer, t);
+    await page.getByRole('button', { name: t('vehicles.guide.title') }).click();
+    await expect(page.getByText(t('vehicles.guide.homeSizes'))).toBeVisible();
+    await page.getByRole('radio').last().click();
+    const increaseButton = page.getByRole('button', { name: t('common.increase', { name: '' }) });
+    await increaseButton.first().click({ clickCount: 10 });
+    await expect(page.getByText(t('vehicles.guide.noneFits'))).toBeVisible();
+    await capture('guide-nothing-fits');
+  });
+
   test('items', async ({ app, page, customer, server, t, capture }) => {
     await openVehicleChoice(app, page, customer, t);
     await openItemsSheet(page, t);
@@ -73,6 +84,7 @@ describeInBothLanguages((language) => {
 
     await retryButton.click();
     await expect(page.getByText(t('vehicles.estimatedNotice'))).toBeVisible();
+    await expect(page.getByText(t('vehicles.noDriver'))).toHaveCount(3);
     await capture('choice-estimated-no-driver', page.getByText(t('vehicles.estimatedNotice')));
 
     await app.goOffline();

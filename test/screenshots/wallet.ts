@@ -62,6 +62,15 @@ describeInBothLanguages(() => {
     await capture('top-up-offline');
   });
 
+  test('top up while busy', async ({ app, page, customer, server, t, capture }) => {
+    await customer.topUpWallet(2_000, { save: true });
+    await holdRequests(page, `${server.urls.api}/wallet/topup`);
+    await app.open('/wallet/top-up', customer);
+    await submitTopUp(page, t);
+    await expect(page.getByRole('radio', { name: t('payments.newCard') })).toBeDisabled();
+    await capture('top-up-busy');
+  });
+
   test('saved cards', async ({ app, page, customer, t, capture }) => {
     await app.open('/account/cards', customer);
     await expect(page.getByText(t('payments.savedCards.emptyTitle'))).toBeVisible();

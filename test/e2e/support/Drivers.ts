@@ -26,6 +26,8 @@ export class Drivers {
   }
 
   async acceptOrder(orderId: string, driverName?: string): Promise<SimulatedDriver> {
+    // Actions reach only an order's latest driver, so one who withdrew would stay online.
+    if (this.acceptedOrderIds.has(orderId)) await this.runAction(orderId, 'offline');
     const driver = await this.simulator.post<SimulatedDriver>(`/orders/${orderId}/accept`, {
       driverName,
     });
