@@ -18,7 +18,8 @@ control_socket_disable = True
 def post_worker_init(worker: Worker) -> None:
     # A full collection over the imported modules would pause every socket of the worker.
     gc.freeze()
-    gc.set_threshold(50_000, 20, 100)
+    # Each socket event leaves cyclic garbage. A larger young generation means longer pauses.
+    gc.set_threshold(5_000, 10, 100)
     gevent.spawn(_close_sockets_at_shutdown, worker)
 
 
