@@ -38,8 +38,14 @@ export function usePaymentMethod({ amountHalalas, allowWallet }: PaymentMethodOp
     ...(isApplePayAvailable ? [{ type: 'apple_pay' } as const] : []),
     { type: 'new_card' },
   ];
+  // Right after a top-up the balance is still the old one, so a card would be selected instead.
+  const isAwaitingBalance =
+    chosenMethod?.type === 'wallet' && !isWalletSufficient && walletQuery.isFetching;
   const isLoading =
-    walletQuery.isLoading || cardsQuery.isLoading || isApplePayAvailable === undefined;
+    isAwaitingBalance ||
+    walletQuery.isLoading ||
+    cardsQuery.isLoading ||
+    isApplePayAvailable === undefined;
   const failedQueries = [walletQuery, cardsQuery].filter(({ isError, data }) => isError && !data);
 
   function openTopUp() {

@@ -3,7 +3,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import { formatAmount } from '@/features/format/amount';
 
-import { buildPayment, PAYMENT_ROUTES, WALLET } from '../payments/support';
+import { buildPayment, MADA_CARD, PAYMENT_ROUTES, WALLET } from '../payments/support';
 import { pressControl } from '../support/controls';
 import { buildRefusal, delayReply, failConnection, withholdReply } from '../support/fakeServer';
 import { buildOrder } from '../support/orders';
@@ -226,4 +226,19 @@ test('an order that succeeds after the customer went back to Vehicle choice lead
   await advanceTime(1_000);
 
   expect(getCurrentScreenName()).toBe('Home');
+});
+
+test('after a top-up, Confirm waits for the new balance and then uses the wallet', async () => {
+  const topUpReply = { payment: buildPayment(), repeated: false };
+  const { server } = await renderReview({
+    routes: { 'GET /cards': { items: [MADA_CARD] }, 'POST /wallet/topup': topUpReply },
+  });
+  await pressControl('Top up');
+  server.setReply('GET /wallet', delayReply(FUNDED_WALLET['GET /wallet'], 2_000));
+
+  await pressControl(/^Pay /);
+  expect(getConfirmButton()).toBeDisabled();
+
+  await advanceTime(5_000);
+  expect(screen.getByRole('radio', { name: /Wallet/ })).toBeChecked();
 });
