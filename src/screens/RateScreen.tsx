@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DiscardDialog } from '@/components/app/DiscardDialog';
 import { DeliveredSummary } from '@/components/history/DeliveredSummary';
 import { StarPicker } from '@/components/history/Stars';
+import { RatingSkeleton } from '@/components/skeletons/RatingSkeleton';
 import {
   Avatar,
   Button,
@@ -11,7 +12,6 @@ import {
   ErrorNotice,
   ErrorState,
   Screen,
-  Skeleton,
   Text,
   TextField,
 } from '@/components/ui';
@@ -46,9 +46,7 @@ export function RateScreen({ route }: ScreenProps<'Rate'>) {
         onPress={form.skipRating}
       />
       {!order && loadError && <ErrorState error={loadError} onRetry={form.reloadOrder} />}
-      {!order &&
-        !loadError &&
-        [180, 320].map((height) => <Skeleton key={height} height={height} />)}
+      {!order && !loadError && <RatingSkeleton />}
       {order?.driver && (
         <>
           <DeliveredSummary order={order} />

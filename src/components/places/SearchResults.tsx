@@ -3,7 +3,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ErrorNotice, type IconName, ListRow, Notice, Skeleton, Text } from '@/components/ui';
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
+import { ErrorNotice, type IconName, ListRow, Notice, Text } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import type { Pin } from '@/features/places/stops';
 import type { PlaceSearch } from '@/hooks/places/usePlaceSearch';
@@ -62,12 +63,7 @@ function Matches({ search, onSelect }: SearchResultsProps) {
 
   if (error && !isSearching) return <ErrorNotice error={error} onRetry={search.retrySearch} />;
   if (!results || (isSearching && results.items.length === 0)) {
-    return (
-      <View style={styles.skeleton}>
-        <Skeleton height={48} />
-        <Skeleton height={48} />
-      </View>
-    );
+    return <RowGroupSkeleton rowCount={2} />;
   }
   if (results.linkUnresolved) {
     return <Notice tone="warning" icon="link" message={t('places.search.unresolvedLink')} />;
@@ -90,6 +86,5 @@ function Matches({ search, onSelect }: SearchResultsProps) {
 const styles = StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFill, backgroundColor: colors.surface },
   content: { paddingHorizontal: spacing.gutter },
-  skeleton: { gap: spacing.md, paddingVertical: spacing.sm },
   credit: { paddingTop: spacing.lg },
 });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { spacing } from '@/constants/theme';
 import { useServices } from '@/services/context';
 
 import { IconButton } from './IconButton';
@@ -48,5 +49,5 @@ export function Counter({ name, value, max, onChange }: CounterProps) {
 
 const styles = StyleSheet.create({
   counter: { flexDirection: 'row', alignItems: 'center' },
-  value: { minWidth: 32 },
+  value: { minWidth: 32, paddingHorizontal: spacing.xs },
 });

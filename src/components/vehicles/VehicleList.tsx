@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Badge, EmptyState, ErrorState, Notice, Skeleton, Text } from '@/components/ui';
+import { RowGroupSkeleton } from '@/components/skeletons/RowGroupSkeleton';
+import { Badge, EmptyState, ErrorState, Notice, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { formatDistance, formatDuration } from '@/features/format/travel';
 import type { Quote, VehicleCode, VehicleRecommendation } from '@/store/api/generated';
 
-import { VEHICLE_ROW_HEIGHT, VehicleRow } from './VehicleRow';
+import { VehicleRow } from './VehicleRow';
 
 interface VehicleListProps {
   quote?: Quote;
@@ -49,7 +50,7 @@ function Rows(props: VehicleListProps) {
   const { quote, isOutdated, error, selectedCode, recommendation, onSelect, onRetry } = props;
   const { t } = useTranslation();
   if (error) return <ErrorState error={error} onRetry={onRetry} />;
-  if (!quote) return [0, 1, 2].map((index) => <Skeleton key={index} height={VEHICLE_ROW_HEIGHT} />);
+  if (!quote) return <RowGroupSkeleton rowCount={3} />;
   if (quote.vehicles.length === 0) {
     return (
       <EmptyState

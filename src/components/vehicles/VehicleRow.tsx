@@ -9,7 +9,6 @@ import type { VehicleFit, VehicleQuote } from '@/store/api/generated';
 
 import { VehicleArtwork } from './VehicleArtwork';
 
-export const VEHICLE_ROW_HEIGHT = 80;
 const NARROW_WINDOW_WIDTH = 360;
 
 interface VehicleRowProps {

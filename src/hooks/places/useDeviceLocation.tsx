@@ -25,7 +25,11 @@ export function useDeviceLocation() {
         onPress={() => Linking.openSettings()}
       />
     );
-    toast(t(`places.location.${result}`), { action: result === 'denied' ? action : undefined });
+    toast(t(`places.location.${result}`), {
+      action: result === 'denied' ? action : undefined,
+      // At the top it would cover the search field that it recommends.
+      position: 'bottom-center',
+    });
     return null;
   }
 
