@@ -34,6 +34,7 @@ export function HomeScreen() {
           )}
           <SavedPlaceChips
             places={home.savedPlaces}
+            isLoading={home.areSavedPlacesLoading}
             onSelect={home.startFrom}
             onAdd={home.addPlace}
             onShowAll={home.openSavedPlaces}

@@ -15,12 +15,14 @@ const MAX_NAMED_CHIP_COUNT = 2;
 interface SavedPlaceChipsProps {
   /** Undefined until loaded. */
   places?: SavedPlaceEntry[];
+  isLoading: boolean;
   onSelect: (place: SavedPlaceEntry) => void;
   onAdd: (kind: SavedPlaceKind) => void;
   onShowAll: () => void;
 }
 
-export function SavedPlaceChips({ places, onSelect, onAdd, onShowAll }: SavedPlaceChipsProps) {
+export function SavedPlaceChips(props: SavedPlaceChipsProps) {
+  const { places, isLoading, onSelect, onAdd, onShowAll } = props;
   const { t } = useTranslation();
   const namedPlaces = places?.filter((place) => place.kind === 'other') ?? [];
 
@@ -38,6 +40,7 @@ export function SavedPlaceChips({ places, onSelect, onAdd, onShowAll }: SavedPla
           key={kind}
           icon={SAVED_PLACE_ICONS[kind]}
           label={t(`places.kinds.${kind}`)}
+          disabled={isLoading}
           onPress={() => selectKind(kind)}
         />
       ))}

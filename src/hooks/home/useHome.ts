@@ -45,6 +45,7 @@ export function useHome() {
     // A second order cannot be confirmed while one is active.
     repeatableOrder: activeOrder ? undefined : lastMove,
     savedPlaces: known.savedPlaces,
+    areSavedPlacesLoading: known.areSavedPlacesLoading,
     recentPlaces: known.recentPlaces,
     isLoaded,
     isNewCustomer: !activeOrder && known.recentOrders?.length === 0,

@@ -11,6 +11,7 @@ export function useKnownPlaces() {
 
   return {
     savedPlaces: saved.data?.items,
+    areSavedPlacesLoading: !saved.data && !saved.isError,
     recentOrders,
     recentPlaces: listRecentPlaces(recentOrders ?? [], saved.data?.items ?? []),
     error: getLoadError(orders),

@@ -95,6 +95,12 @@ test('the chip of an unset place opens its form', async () => {
   expect(getCurrentScreenName()).toBe('SavePlace');
 });
 
+test('the Home and Work chips wait for the saved places', async () => {
+  await renderHome({ routes: { 'GET /saved-places': withholdReply } });
+
+  expect(screen.getByRole('button', { name: 'Work' })).toBeDisabled();
+});
+
 test('a failed load can be retried', async () => {
   const { server } = await renderHome({
     routes: { 'GET /orders/active': buildRefusal(503, 'busy') },
